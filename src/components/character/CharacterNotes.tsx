@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSpeech } from '../../contexts/SpeechContext';
+import type { Character } from '../../domain/character';
+import { spacing } from '../../lib/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+/** The example word, which is spoken on a tap, and the mnemonic. */
+export function CharacterNotes({ character }: { character: Character }): ReactElement {
+  const { isVoiceMissing, speak } = useSpeech();
+  const { text, pinyin, meaning } = character.exampleWord;
+  return (
+    <View>
+      <Touchable
+        aria-label={`Example word: ${text}, ${pinyin}, ${meaning}`}
+        accessibilityHint="Plays the word"
+        disabled={isVoiceMissing}
+        onPress={() => speak(text)}
+        style={[styles.row, styles.exampleRow]}
+      >
+        <Icon
+          name={isVoiceMissing ? 'chatbubble-outline' : 'volume-medium-outline'}
+          size={18}
+          color="accentTextColor"
+        />
+        <AppText variant="note" color="secondaryTextColor" style={styles.text}>
+          <AppText>{text}</AppText> {pinyin} · {meaning}
+        </AppText>
+      </Touchable>
+      <View style={styles.row}>
+        <Icon name="sparkles-outline" size={18} color="accentTextColor" />
+        <AppText variant="note" color="secondaryTextColor" style={styles.text}>
+          {character.mnemonic}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  // The touch target is taller than the line, so it overlaps the space around it.
+  exampleRow: { alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  text: { flex: 1 },
+});

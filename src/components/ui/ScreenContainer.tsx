@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { sizes, spacing } from '../../lib/tokens';
+
+interface ScreenContainerProps {
+  /** Stays above the scrolling content, and spans the window. */
+  header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, or must not scroll. */
+  isScrollable?: boolean;
+  /** Allows the width of two columns where the window has room for them. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+/** Owns a screen's background, safe area, gutter, content width and scrolling. */
+export function ScreenContainer({
+  header,
+  footer,
+  isScrollable = true,
+  isWide = false,
+  children,
+}: ScreenContainerProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hasTwoColumns } = useResponsiveLayout();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const columnStyle = [styles.column, isWide && hasTwoColumns && styles.wideColumn];
+
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {header}
+      {isScrollable ? (
+        <ScrollView contentContainerStyle={[columnStyle, styles.scrollContent]}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[columnStyle, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+    </View>
+  );
+}
+
+const GUTTER = spacing.lg;
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.screenColor },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxColumnWidth + 2 * GUTTER,
+    paddingHorizontal: GUTTER,
+  },
+  wideColumn: { maxWidth: sizes.maxTwoColumnWidth + 2 * GUTTER },
+  scrollContent: { flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.lg },
+  fixedContent: { flex: 1 },
+  footer: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+}));

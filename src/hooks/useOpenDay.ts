@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useLearnerSelector, useLearnerStore } from '../contexts/LearnerContext';
+import { useToday } from '../contexts/TodayContext';
+
+/**
+ * Keeps the lesson current while the calling screen is focused. Trace does not call it, so an
+ * item that is open at midnight can be finished.
+ */
+export function useOpenDay(): void {
+  const { dispatch } = useLearnerStore();
+  const isFocused = useIsFocused();
+  const today = useToday();
+  const lessonDate = useLearnerSelector((state) => state.lesson?.date);
+
+  useEffect(() => {
+    if (isFocused && lessonDate !== today) dispatch({ type: 'openDay' });
+  }, [dispatch, isFocused, lessonDate, today]);
+}
