@@ -61,7 +61,8 @@ export function selectItem(
   groupItems: readonly LessonItem[],
   { dueIds, newIds }: LessonCandidates,
 ): LessonItem | undefined {
-  const isUnused = (charId: string) => !lesson.items.some((item) => item.charId === charId);
+  const isUnused = (charId: string): boolean =>
+    !lesson.items.some((item) => item.charId === charId);
   const dueId = dueIds.find(isUnused);
   const newId = newIds.find(isUnused);
   const reviewCount = groupItems.filter(({ kind }) => kind === 'review').length;
@@ -114,7 +115,7 @@ export function findWiderSettings(
     ...levelChanges.slice(1),
     ...levelChanges.map((change) => ({ ...change, focus: 'all' as const })),
   ];
-  const countNewIds = (changes: Partial<LessonScope>) =>
+  const countNewIds = (changes: Partial<LessonScope>): number =>
     getNewIds(state, characters, { ...state.settings, ...changes }).length;
   const currentCount = countNewIds({});
   return changesBySize.find((changes) => countNewIds(changes) > currentCount);

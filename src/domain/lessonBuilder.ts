@@ -55,7 +55,7 @@ export function repairLesson(
   { characters, today }: TransitionContext,
 ): LearnerState {
   const excludedIds = getExcludedIds(state.studySet);
-  const isInvalid = ({ charId, done }: LessonItem) =>
+  const isInvalid = ({ charId, done }: LessonItem): boolean =>
     (!done && excludedIds.has(charId)) || !characters.some(({ id }) => id === charId);
   if (!state.lesson?.items.some(isInvalid)) {
     return state;

@@ -101,7 +101,7 @@ function rankCandidates(
 ): Character[] {
   const dueIds = getDueIds(state, characters, today);
   const dueRanks = new Map(dueIds.map((id, rank) => [id, rank]));
-  const getUndueRank = (id: string) =>
+  const getUndueRank = (id: string): number =>
     dueIds.length + (getProgress(state.progress, id).unaidedCorrectDays.includes(today) ? 1 : 0);
   return shuffleItems(pool.traced, random)
     .map((character) => ({
@@ -118,7 +118,8 @@ function selectTarget(
   slots: QuestionSlots,
   index: number,
 ): Character {
-  const countUses = ({ id }: Character) => slots.filter((slot) => slot?.charId === id).length;
+  const countUses = ({ id }: Character): number =>
+    slots.filter((slot) => slot?.charId === id).length;
   return (
     candidates
       // The other slots use at most four candidates, so the first five include the result.
