@@ -11,12 +11,18 @@ export interface FakeStorage extends KeyValueStorage {
   rejectWrites: RejectedKeys;
 }
 
-function throwIfRejected(rejectedKeys: RejectedKeys, keys: readonly string[]): void {
+function runUnlessRejected<Result>(
+  rejectedKeys: RejectedKeys,
+  keys: readonly string[],
+  operation: () => Result,
+): Promise<Result> {
   const isRejected =
     typeof rejectedKeys === 'boolean'
       ? rejectedKeys
       : keys.some((key) => rejectedKeys.includes(key));
-  if (isRejected) throw new Error(`Fake storage rejected access to keys [${keys.join(', ')}]`);
+  return isRejected
+    ? Promise.reject(new Error(`Fake storage rejected access to keys [${keys.join(', ')}]`))
+    : Promise.resolve(operation());
 }
 
 export function createFakeStorage(initialValues: Iterable<KeyValuePair> = []): FakeStorage {
@@ -25,23 +31,18 @@ export function createFakeStorage(initialValues: Iterable<KeyValuePair> = []): F
     values,
     rejectReads: false,
     rejectWrites: false,
-    async getAllKeys() {
-      throwIfRejected(storage.rejectReads, []);
-      return [...values.keys()];
-    },
-    async getItem(key) {
-      throwIfRejected(storage.rejectReads, [key]);
-      return values.get(key) ?? null;
-    },
-    async multiSet(pairs) {
+    getAllKeys: () => runUnlessRejected(storage.rejectReads, [], () => [...values.keys()]),
+    getItem: (key) => runUnlessRejected(storage.rejectReads, [key], () => values.get(key) ?? null),
+    multiSet(pairs) {
       const keys = pairs.map(([key]) => key);
-      throwIfRejected(storage.rejectWrites, keys);
-      for (const [key, value] of pairs) values.set(key, value);
+      return runUnlessRejected(storage.rejectWrites, keys, () =>
+        pairs.forEach(([key, value]) => values.set(key, value)),
+      );
     },
-    async multiRemove(keys) {
-      throwIfRejected(storage.rejectWrites, keys);
-      for (const key of keys) values.delete(key);
-    },
+    multiRemove: (keys) =>
+      runUnlessRejected(storage.rejectWrites, keys, () =>
+        keys.forEach((key) => values.delete(key)),
+      ),
   };
   return storage;
 }

@@ -2,9 +2,9 @@ import type { Character } from '../domain/character';
 import { INITIAL_LEARNER_STATE, type LearnerState } from '../domain/learnerState';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { COLLECTION_NAMES, replaceCollections, type CollectionName } from './collections';
-import { readCollection, type ReadProblem } from './readCollection';
+import { readCollection, type ReadProblem, type ReadResult } from './readCollection';
 import { serializeCollection } from './serializeLearnerState';
-import { omitUnknownRecords, restoreUnknownRecords } from './unknownCharacters';
+import { filterRecords, restoreUnknownRecords } from './unknownCharacters';
 import { createWriteQueue } from './writeQueue';
 
 export type StorageProblem = ReadProblem | 'writeFailed' | 'dataDamaged';
@@ -25,8 +25,16 @@ export interface LearnerRepository {
   dismissDamage(): void;
 }
 
-/** A lesson built while one of these holds defaults must not replace the stored lesson. */
-const LESSON_SOURCES: readonly CollectionName[] = ['progress', 'studySet', 'settings'];
+interface CollectionRead {
+  name: CollectionName;
+  result: ReadResult;
+}
+
+/** A lesson or round that is built or repaired from defaults must not replace the stored one. */
+const SOURCE_NAMES: Partial<Record<CollectionName, readonly CollectionName[]>> = {
+  lesson: ['progress', 'studySet', 'settings'],
+  rounds: ['progress', 'studySet'],
+};
 
 /** While settings are unreadable, the learner practises with defaults and skips the first run. */
 const UNREAD_STATE: LearnerState = {
@@ -54,13 +62,13 @@ export async function openLearnerRepository(
   });
 
   function getLockedNames(): CollectionName[] {
-    const isLessonDerived = LESSON_SOURCES.some((name) => readProblems.has(name));
+    const isUnreadable = (name: CollectionName): boolean => readProblems.has(name);
     return COLLECTION_NAMES.filter(
-      (name) => readProblems.has(name) || (name === 'lesson' && isLessonDerived),
+      (name) => isUnreadable(name) || SOURCE_NAMES[name]?.some(isUnreadable),
     );
   }
 
-  function readUnloaded(expectedKeys: readonly string[]) {
+  function readUnloaded(expectedKeys: readonly string[]): Promise<CollectionRead[]> {
     return Promise.all(
       [...readProblems.keys()].map(async (name) => ({
         name,
@@ -69,7 +77,7 @@ export async function openLearnerRepository(
     );
   }
 
-  function applyReads(reads: Awaited<ReturnType<typeof readUnloaded>>): void {
+  function applyReads(reads: readonly CollectionRead[]): void {
     // A removal or a concurrent reload may have resolved a collection during the read.
     for (const { name, result } of reads.filter((read) => readProblems.has(read.name))) {
       if (typeof result === 'string') {
@@ -94,7 +102,7 @@ export async function openLearnerRepository(
   applyReads(reads);
 
   return {
-    getLoadedState: () => omitUnknownRecords(storedState, isKnownId),
+    getLoadedState: () => filterRecords(storedState, isKnownId),
     getLockedNames,
     async reload(onLoad) {
       const newReads = await readUnloaded(keysAtLaunch);

@@ -12,6 +12,8 @@ interface LoadedCollection {
   damagedValue: string | null;
 }
 
+export type ReadResult = LoadedCollection | ReadProblem;
+
 interface ReadOptions {
   storage: KeyValueStorage;
   isKnownId(charId: string): boolean;
@@ -33,7 +35,7 @@ function parseEnvelope(rawValue: string): { version: number; data?: unknown } | 
 export async function readCollection(
   name: CollectionName,
   { storage, isKnownId, expectedKeys }: ReadOptions,
-): Promise<LoadedCollection | ReadProblem> {
+): Promise<ReadResult> {
   const key = getStorageKey(name);
   const initialValue = INITIAL_LEARNER_STATE[name];
 

@@ -5,7 +5,8 @@ import type { LearnerState } from '../domain/learnerState';
 
 type IdPredicate = (charId: string) => boolean;
 
-function filterRecords(state: LearnerState, predicate: IdPredicate): LearnerState {
+/** Keeps the progress records and study set entries whose `charId` satisfies `predicate`. */
+export function filterRecords(state: LearnerState, predicate: IdPredicate): LearnerState {
   const progressEntries = Object.entries(state.progress).filter(([charId]) => predicate(charId));
   const entries = state.studySet.entries.filter(({ charId }) => predicate(charId));
   return {
@@ -15,11 +16,7 @@ function filterRecords(state: LearnerState, predicate: IdPredicate): LearnerStat
   };
 }
 
-export function omitUnknownRecords(state: LearnerState, isKnownId: IdPredicate): LearnerState {
-  return filterRecords(state, isKnownId);
-}
-
-/** Returns `state` with the records that `omitUnknownRecords` left out of `storedState`. */
+/** Returns `state` with the records of `storedState` whose characters are unknown. */
 export function restoreUnknownRecords(
   state: LearnerState,
   storedState: LearnerState,

@@ -70,7 +70,7 @@ export function createWriteQueue(
 
   /** A timer, unlike a microtask, runs after React has rendered the change. */
   function scheduleFlush(): void {
-    timer ??= setTimeout(flush, 0);
+    timer ??= setTimeout(() => void flush(), 0);
   }
 
   return {
