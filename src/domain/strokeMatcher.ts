@@ -1,40 +1,57 @@
 import type { Polyline } from './character';
-import { getDistance, getPathLength, resamplePath } from './stroke/geometry';
+import { removeJitter } from './stroke/jitter';
+import { getLearnerOffsets } from './stroke/learnerOffsets';
+import { getRejectionReason, type RejectionReason } from './stroke/rejectionReason';
+import {
+  getBestFitDistance,
+  getFitDistance,
+  hasSimilarShape,
+  isInPosition,
+} from './stroke/strokeFit';
+import { createProfile, getMedianProfile } from './stroke/strokeProfile';
 
-export type RejectionReason =
-  'tap' | 'reversed' | 'outOfOrder' | 'wrongStart' | 'tooShort' | 'wrongShape';
+export type { RejectionReason };
 
 export type MatchResult = { isMatch: true } | { isMatch: false; reason: RejectionReason };
 
+/** All paths are in dataset coordinates. */
 export interface StrokeAttempt {
+  /** Measurements are cached by the identity of each median, so pass the catalogue's own arrays. */
   medians: readonly Polyline[];
+  /** Zero-based index of the pending stroke. */
   strokeIndex: number;
   points: Polyline;
+  /** The learner's accepted strokes by index. May be shorter than `strokeIndex`. */
   previousStrokes: readonly Polyline[];
 }
 
-function getMeanDistance(samples: Polyline, median: Polyline): number {
-  const medianSamples = resamplePath(median, 32);
-  return (
-    samples.reduce((sum, point, index) => sum + getDistance(point, medianSamples[index]!), 0) / 32
-  );
-}
+/** Decides whether `points` is the pending stroke. The rule is in docs/stroke-matching.md. */
+export function matchStroke({
+  medians,
+  strokeIndex,
+  points,
+  previousStrokes,
+}: StrokeAttempt): MatchResult {
+  const pendingMedian = medians[strokeIndex];
+  if (!pendingMedian) {
+    throw new RangeError(
+      `strokeIndex ${strokeIndex} is out of range for strokeCount ${medians.length}`,
+    );
+  }
+  const path = removeJitter(points);
+  if (path.length < 2) return { isMatch: false, reason: 'tap' };
 
-export function matchStroke({ medians, strokeIndex, points }: StrokeAttempt): MatchResult {
-  if (getPathLength(points) < 40) return { isMatch: false, reason: 'tap' };
-  const median = medians[strokeIndex]!;
-  const samples = resamplePath(points, 32);
-  const distance = getMeanDistance(samples, median);
-  if (
-    medians
-      .slice(strokeIndex + 1)
-      .some((later) => getMeanDistance(samples, later) < Math.min(distance, 123))
-  )
-    return { isMatch: false, reason: 'outOfOrder' };
-  if (getMeanDistance([...samples].reverse(), median) < distance)
-    return { isMatch: false, reason: 'reversed' };
-  if (getDistance(samples[0]!, median[0]!) > 154) return { isMatch: false, reason: 'wrongStart' };
-  if (getPathLength(points) < 0.55 * getPathLength(median))
-    return { isMatch: false, reason: 'tooShort' };
-  return distance > 123 ? { isMatch: false, reason: 'wrongShape' } : { isMatch: true };
+  const drawn = createProfile(path);
+  const median = getMedianProfile(pendingMedian);
+  const offsets = getLearnerOffsets(medians, strokeIndex, previousStrokes);
+  const laterMedians = medians.slice(strokeIndex + 1).map(getMedianProfile);
+  const laterStrokeDistance = getBestFitDistance(drawn, laterMedians, offsets);
+
+  const isMatch =
+    hasSimilarShape(drawn, median) &&
+    isInPosition(drawn, median, offsets) &&
+    getFitDistance(drawn, median, offsets) <= laterStrokeDistance;
+  return isMatch
+    ? { isMatch }
+    : { isMatch, reason: getRejectionReason(drawn, median, offsets, laterStrokeDistance) };
 }
