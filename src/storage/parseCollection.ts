@@ -28,6 +28,9 @@ export interface ParseContext {
   reportDamage(): void;
 }
 
+/** Compiling a schema speeds up each record, but costs more than it saves on a short array. */
+const MIN_COMPILED_RECORD_COUNT = 50;
+
 const arraySchema = z.custom<unknown[]>(Array.isArray);
 const objectSchema = z.record(z.string(), z.unknown());
 
@@ -49,8 +52,10 @@ function parseRecords<Value>(
   data: unknown,
   context: ParseContext,
 ): Value[] {
-  return parseOrDefault(arraySchema, data, [], context)
-    .map((record) => parseOrDefault<Value | null>(schema, record, null, context))
+  const records = parseOrDefault(arraySchema, data, [], context);
+  const recordSchema = records.length < MIN_COMPILED_RECORD_COUNT ? schema : z.compile(schema);
+  return records
+    .map((record) => parseOrDefault<Value | null>(recordSchema, record, null, context))
     .filter((record) => record !== null);
 }
 

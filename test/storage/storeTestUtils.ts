@@ -6,11 +6,6 @@ import fixture from '../fixtures/storedDataVersion1.json';
 
 export const FIXTURE_NOW = new Date(2026, 2, 10, 12);
 
-export const ONBOARDING_ACTION = {
-  type: 'completeOnboarding',
-  choices: { level: 1, focus: 'all', guideStyle: 'full' },
-};
-
 export function getFixtureData(name) {
   return fixture[`inkday.${name}`].data;
 }
