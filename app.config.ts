@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,

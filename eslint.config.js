@@ -42,6 +42,8 @@ module.exports = defineConfig([
     rules: {
       // tsc reports the same errors without parsing every imported package again.
       'import/namespace': 'off',
+      // fast-check documents its default export, whose members are also named exports.
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
