@@ -33,20 +33,23 @@ export function createPreviewClock({ date }: PreviewOptions): Clock {
   return date === null ? deviceClock : { ...deviceClock, getNow: () => parseISO(`${date}T09:00`) };
 }
 
-/** `getNow` throws until the first click or key press, which is the retry on the error screen. */
-function createThrowingClock(clock: Clock): Clock {
+/**
+ * Makes `speaker`, which is first read in a render inside the error boundary, throw until the first
+ * click or key press: the retry on the error screen.
+ */
+function injectRenderError(services: Services): Services {
   let hasRetried = false;
   for (const eventType of ['click', 'keydown']) {
     window.addEventListener(eventType, () => (hasRetried = true), { capture: true, once: true });
   }
 
   return {
-    ...clock,
-    getNow() {
+    ...services,
+    get speaker() {
       if (!hasRetried) {
         throw new Error('URL parameter crash is 1');
       }
-      return clock.getNow();
+      return services.speaker;
     },
   };
 }
@@ -66,16 +69,15 @@ function createAccessibility({ screenReader, fontScale }: PreviewOptions): Acces
 
 /** Storage and the clock are real. Everything that a browser lacks is a fake. */
 export function createBrowserServices(options: PreviewOptions): Services {
-  const clock = createPreviewClock(options);
   const reminderScheduler = createFakeReminderScheduler();
   reminderScheduler.setPermission(options.permission ?? 'granted');
   reminderScheduler.setScheduleFails(options.reminder === 'fails');
 
-  return {
+  const services: Services = {
     storage: createStorage(options),
     speaker: options.voice === 'none' ? createFakeSpeaker([]) : createFakeSpeaker(),
     reminderScheduler,
-    clock: options.crash === null ? clock : createThrowingClock(clock),
+    clock: createPreviewClock(options),
     random: options.seed === null ? Math.random : createSeededRandom(options.seed),
     haptics: createFakeHaptics(),
     systemSettings: createFakeSystemSettings(),
@@ -83,4 +85,5 @@ export function createBrowserServices(options: PreviewOptions): Services {
     TimePicker: FakeTimePicker,
     appVersion: getAppVersion(),
   };
+  return options.crash === null ? services : injectRenderError(services);
 }
