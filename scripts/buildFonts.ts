@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+
 import subsetFont from 'subset-font';
 
 import { getFontSubsets } from './catalog/fontSubsets';

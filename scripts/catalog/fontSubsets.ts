@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import ts from 'typescript';
 
 import { characters } from '../../src/data/catalog';
@@ -54,7 +55,9 @@ export function getPrintedCatalogText(): string {
       pinyin,
       meaning,
       mnemonic,
-      ...Object.values(exampleWord),
+      exampleWord.text,
+      exampleWord.pinyin,
+      exampleWord.meaning,
       ...comparisons.map(({ note }) => note),
     ])
     .join('');

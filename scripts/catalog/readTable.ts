@@ -42,7 +42,8 @@ export function readTable<Schema extends z.ZodObject>(
   schema: Schema,
 ): TableRow<z.output<Schema>>[] {
   const [header = { cells: [], location: `${file.path}:1` }, ...records] = parseRecords(file);
-  const missingColumns = Object.keys(schema.shape).filter((name) => !header.cells.includes(name));
+  const columns = header.cells.map((cell) => cell.toLowerCase());
+  const missingColumns = Object.keys(schema.shape).filter((name) => !columns.includes(name));
   if (missingColumns.length > 0) {
     throw new SourceError(
       `${header.location}: the header lacks ${missingColumns.join(', ')}; expected tab-separated UTF-8`,
@@ -52,13 +53,11 @@ export function readTable<Schema extends z.ZodObject>(
   const rows: TableRow<z.output<Schema>>[] = [];
   const problems: string[] = [];
   for (const { cells, location } of records) {
-    if (cells.slice(header.cells.length).some((cell) => cell !== '')) {
-      problems.push(`${location}: has ${cells.length} cells, expected ${header.cells.length}`);
+    if (cells.slice(columns.length).some((cell) => cell !== '')) {
+      problems.push(`${location}: has ${cells.length} cells, expected ${columns.length}`);
       continue;
     }
-    const fields = Object.fromEntries(
-      header.cells.map((name, index) => [name, cells[index] ?? '']),
-    );
+    const fields = Object.fromEntries(columns.map((name, index) => [name, cells[index] ?? '']));
     const result = schema.safeParse(fields);
     if (result.success) {
       rows.push({ ...result.data, location });

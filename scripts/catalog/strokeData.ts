@@ -1,17 +1,24 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 import type { StrokeData } from '../../src/data/catalogEntry';
 
 const DATASET_DIRECTORY = path.dirname(require.resolve('hanzi-writer-data/package.json'));
+
+const datasetFileSchema = z.object({
+  strokes: z.array(z.string()),
+  medians: z.array(z.array(z.tuple([z.number(), z.number()]))),
+});
 
 /** Required by section 2a of the licence. Update the date when the set of characters changes. */
 export const STROKE_DATA_NOTICE =
   'Copyright (C) 1999 Arphic Technology Co., Ltd. This file is distributed under the Arphic ' +
   'Public License (ARPHICPL.TXT), without any warranty. It derives from hanzi-writer-data 2.0.1, ' +
   'which derives from Make Me a Hanzi. Modified for Inkday on 2027-01-10: a subset of the ' +
-  'characters was merged into one file and the radStrokes field was removed. The stroke outlines ' +
-  'and medians are unchanged.';
+  'characters was merged into one file, the medians were encoded as JSON text and the ' +
+  'radStrokes field was removed. No coordinate was changed.';
 
 function getDatasetPath(charId: string): string {
   return path.join(DATASET_DIRECTORY, `${charId}.json`);
@@ -22,6 +29,8 @@ export function hasStrokeData(charId: string): boolean {
 }
 
 export function readStrokeData(charId: string): StrokeData {
-  const { strokes, medians }: StrokeData = JSON.parse(readFileSync(getDatasetPath(charId), 'utf8'));
-  return { strokes, medians };
+  const { strokes, medians } = datasetFileSchema.parse(
+    JSON.parse(readFileSync(getDatasetPath(charId), 'utf8')),
+  );
+  return { strokes, mediansJson: JSON.stringify(medians) };
 }

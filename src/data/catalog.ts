@@ -1,4 +1,4 @@
-import type { Character, Comparison } from '../domain/character';
+import type { Character, Comparison, Polyline } from '../domain/character';
 import type { CatalogEntry, StrokeData } from './catalogEntry';
 import entriesJson from './characters.json';
 import strokesJson from './strokes.json';
@@ -12,11 +12,9 @@ export interface LookAlikeSide {
   differingStrokeIndexes: readonly number[];
 }
 
-// JSON imports widen literal and tuple types. The catalogue build validates both files.
+// A JSON import widens the literal types of `level` and `themes`, which the build validates.
 const entries = entriesJson as readonly CatalogEntry[];
-const strokeDataById = new Map(
-  Object.entries(strokesJson.characters as unknown as Record<string, StrokeData>),
-);
+const strokeDataById = new Map<string, StrokeData>(Object.entries(strokesJson.characters));
 const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
 
 function getById<Value>(valuesById: ReadonlyMap<string, Value>, charId: string): Value {
@@ -53,9 +51,15 @@ function createCharacter(entry: CatalogEntry, catalogOrder: number): Character {
   const { lookAlikeEntries, ...fields } = entry;
   const lookAlikes = lookAlikeEntries.map(({ charId }) => charId);
   const comparisons = lookAlikes.map((otherCharId) => createComparison(entry.id, otherCharId));
+  const { strokes, mediansJson } = getById(strokeDataById, entry.id);
+  let medians: readonly Polyline[] | undefined;
   return {
     ...fields,
-    ...getById(strokeDataById, entry.id),
+    strokes,
+    get medians() {
+      medians ??= JSON.parse(mediansJson) as Polyline[];
+      return medians;
+    },
     catalogOrder,
     lookAlikes,
     lookAlikeNote: comparisons[0]?.note ?? null,

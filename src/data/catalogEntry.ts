@@ -26,4 +26,11 @@ export interface CatalogEntry extends Pick<
 }
 
 /** One character of strokes.json. */
-export type StrokeData = Pick<Character, 'strokes' | 'medians'>;
+export interface StrokeData {
+  strokes: readonly string[];
+  /**
+   * `Character['medians']` as JSON text. Hermes compiles nested array literals to code that is
+   * more than twice the size of the text, and that allocates every point at launch.
+   */
+  mediansJson: string;
+}
