@@ -1,5 +1,6 @@
 import type { Attempt, CharacterProgress, LocalDate } from './learnerState';
 import { addLocalDays, isCurrentDay } from './localDate';
+import { mergeChanges } from './structuralSharing';
 
 export const REMEMBERED_DAY_COUNT = 3;
 export const MAX_UNAIDED_DAY_COUNT = 30;
@@ -20,7 +21,7 @@ export function applyAnswer(
     MAX_INTERVAL_DAYS,
     Math.max(MIN_INTERVAL_DAYS, Math.round(answered.intervalDays)),
   );
-  return {
+  return mergeChanges(progress, {
     ...answered,
     stage: answered.unaidedCorrectDays.length >= REMEMBERED_DAY_COUNT ? 'remembered' : 'practicing',
     // A question implies a completed trace, even when the write of that trace was lost.
@@ -28,7 +29,7 @@ export function applyAnswer(
     intervalDays,
     dueDate: addLocalDays(today, intervalDays),
     lastReviewed: today,
-  };
+  });
 }
 
 function applyOutcome(
