@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { useLearnerSelector, useLearnerStore } from '../contexts/LearnerContext';
 import { useToday } from '../contexts/TodayContext';
@@ -14,7 +14,7 @@ export function useOpenDay(): void {
   const today = useToday();
   const lessonDate = useLearnerSelector((state) => state.lesson?.date);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isFocused && lessonDate !== today) dispatch({ type: 'openDay' });
   }, [dispatch, isFocused, lessonDate, today]);
 }

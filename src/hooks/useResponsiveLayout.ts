@@ -9,9 +9,12 @@ const MIN_ROW_WIDTH = 300;
 interface ResponsiveLayout {
   width: number;
   height: number;
+  /** The width of one column of cards, with its gutters. */
+  columnWidth: number;
   /** The multiplier that applies to reading sizes. */
   fontScale: number;
   hasTwoColumns: boolean;
+  isLandscape: boolean;
   /** Whether the text is so large for the window that rows should stack or drop their labels. */
   isTextLarge: boolean;
 }
@@ -22,5 +25,13 @@ export function useResponsiveLayout(): ResponsiveLayout {
   const hasTwoColumns = width >= sizes.twoColumnBreakpoint;
   const columnWidth = hasTwoColumns ? Math.min(width, sizes.maxTwoColumnWidth) / 2 : width;
   const isTextLarge = columnWidth / fontScale < MIN_ROW_WIDTH;
-  return { width, height, fontScale, hasTwoColumns, isTextLarge };
+  return {
+    width,
+    height,
+    columnWidth,
+    fontScale,
+    hasTwoColumns,
+    isLandscape: width > height,
+    isTextLarge,
+  };
 }

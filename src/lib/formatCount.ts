@@ -1,6 +1,6 @@
 import { REMEMBERED_DAY_COUNT } from '../domain/spacing';
 
-const MAX_SHOWN_DUE_COUNT = 20;
+export const MAX_SHOWN_DUE_COUNT = 20;
 
 /** "1 stroke", "4 strokes" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

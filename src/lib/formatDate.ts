@@ -1,6 +1,7 @@
+import { format } from 'date-fns/format';
+
 import type { LocalDate } from '../domain/learnerState';
 import { countDaysBetween, parseLocalDate } from '../domain/localDate';
-import { format } from 'date-fns/format';
 
 /** "Sunday, 10 January" */
 export function formatLongDate(date: LocalDate): string {

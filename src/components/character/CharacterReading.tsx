@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Character } from '../../domain/character';
@@ -6,12 +6,18 @@ import { spacing } from '../../lib/tokens';
 import { AppText } from '../ui/AppText';
 import { NoVoiceMessage, SpeakerButton } from './SpeakerButton';
 
+interface CharacterReadingProps {
+  character: Character;
+  /** Receives the accessible view that holds the pinyin and the meaning. */
+  textRef?: Ref<View>;
+}
+
 /** Pinyin, meaning and speaker. */
-export function CharacterReading({ character }: { character: Character }): ReactElement {
+export function CharacterReading({ character, textRef }: CharacterReadingProps): ReactElement {
   return (
     <View style={styles.reading}>
       <View style={styles.row}>
-        <View accessible style={styles.texts}>
+        <View ref={textRef} accessible style={styles.texts}>
           <AppText variant="title" color="accentTextColor">
             {character.pinyin}
           </AppText>

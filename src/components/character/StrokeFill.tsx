@@ -1,12 +1,11 @@
 import { type ReactElement, useId } from 'react';
-import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import { type DerivedValue, useAnimatedProps } from 'react-native-reanimated';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import type { Polyline } from '../../domain/character';
 import { getPathLength } from '../../domain/stroke/geometry';
 import { toSvgPath } from '../../lib/canvasGeometry';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+import { AnimatedPath } from './AnimatedPath';
 
 /** Wide enough to cover the artwork on both sides of the median, in dataset units. */
 const BRUSH_WIDTH = 160;
@@ -16,7 +15,7 @@ interface StrokeFillProps {
   median: Polyline;
   color: string;
   /** 0 or less shows nothing; 1 or more shows the whole stroke. */
-  progress: Pick<SharedValue<number>, 'get'>;
+  progress: DerivedValue<number>;
 }
 
 /** Fills one stroke's artwork along its median. Render it inside a `DatasetSvg`. */

@@ -1,0 +1,126 @@
+import { type Dispatch, type ReactElement, type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Character } from '../../domain/character';
+import type { GuideStyle } from '../../domain/learnerState';
+import { isTraceComplete, type TraceAction, type TraceSession } from '../../domain/traceSession';
+import { sizes, spacing } from '../../lib/tokens';
+import { FadeIn } from '../ui/FadeIn';
+import { ScreenContainer } from '../ui/ScreenContainer';
+import { StrokeControls } from './StrokeControls';
+import { StrokeStatus } from './StrokeStatus';
+import { TraceCanvas } from './TraceCanvas';
+import { useWritingLayout } from './useWritingLayout';
+
+const MIN_CANVAS_SIZE = 180;
+/** A finished canvas takes no input, so it yields its room to the revealed text. */
+const MIN_FINISHED_CANVAS_SIZE = 96;
+
+interface WritingPadProps {
+  character: Character;
+  session: TraceSession;
+  dispatch: Dispatch<TraceAction>;
+  guideStyle: GuideStyle;
+  header: ReactNode;
+  /** The card that says what to write. */
+  prompt: ReactNode;
+  /** Replaces Undo, Restart and Show me once the character is complete. */
+  completedControls?: ReactNode;
+}
+
+/** A whole screen for writing one character. The canvas is outside every scroll view. */
+export function WritingPad({
+  character,
+  session,
+  dispatch,
+  guideStyle,
+  header,
+  prompt,
+  completedControls,
+}: WritingPadProps): ReactElement {
+  const { isLandscape, isCompact } = useWritingLayout();
+  const [canvasSize, setCanvasSize] = useState(0);
+  const isComplete = isTraceComplete(session);
+
+  const measureCanvas = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setCanvasSize(Math.floor(Math.min(layout.width, layout.height, sizes.maxColumnWidth)));
+
+  const canvas = (
+    <View
+      testID="trace-canvas-frame"
+      onLayout={measureCanvas}
+      style={[
+        styles.canvasFrame,
+        { minHeight: isComplete ? MIN_FINISHED_CANVAS_SIZE : MIN_CANVAS_SIZE },
+      ]}
+    >
+      {canvasSize > 0 && (
+        <FadeIn style={styles.canvas}>
+          <TraceCanvas
+            character={character}
+            session={session}
+            dispatch={dispatch}
+            guideStyle={guideStyle}
+            size={canvasSize}
+          />
+        </FadeIn>
+      )}
+    </View>
+  );
+
+  const roomyStatusVariant = isLandscape ? 'heading' : 'body';
+  const status = !(isCompact && isComplete) && (
+    <StrokeStatus
+      session={session}
+      guideStyle={guideStyle}
+      variant={isCompact ? 'note' : roomyStatusVariant}
+    />
+  );
+
+  const controls = (
+    <View style={styles.controls}>
+      {(isComplete && completedControls) || (
+        <StrokeControls session={session} dispatch={dispatch} />
+      )}
+    </View>
+  );
+
+  return (
+    <ScreenContainer header={header} isScrollable={false} isWide={isLandscape}>
+      {isLandscape ? (
+        <View style={[styles.landscape, isCompact && styles.compactLandscape]}>
+          {canvas}
+          <View style={[styles.panel, isCompact && styles.compactPanel]}>
+            <ScrollView style={styles.prompt} alwaysBounceVertical={false}>
+              {status}
+              {prompt}
+            </ScrollView>
+            {controls}
+          </View>
+        </View>
+      ) : (
+        <View style={styles.portrait}>
+          <ScrollView style={styles.prompt} alwaysBounceVertical={false}>
+            {prompt}
+          </ScrollView>
+          {status}
+          {canvas}
+          {controls}
+        </View>
+      )}
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { flex: 1, gap: spacing.xs, paddingBottom: spacing.md },
+  landscape: { flex: 1, flexDirection: 'row', gap: spacing.xxl, paddingBottom: spacing.md },
+  compactLandscape: { gap: spacing.lg },
+  panel: { width: '38%', minWidth: 340, justifyContent: 'center', gap: spacing.md },
+  compactPanel: { width: '50%', minWidth: 0, gap: 0 },
+  prompt: { flexGrow: 0 },
+  canvasFrame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Out of the layout flow, so that the frame's size never depends on the canvas's.
+  canvas: { position: 'absolute' },
+  controls: { justifyContent: 'flex-end', minHeight: 56, marginTop: spacing.sm },
+});
