@@ -16,6 +16,10 @@ export type RootStackParamList = {
   RecallRound: { roundId: number };
   WriteFromMemory: { charIds: string[] };
   CharacterDetail: { charId: string };
+  EditOrder: undefined;
+  Credits: undefined;
+  License: { title: string };
+  About: undefined;
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { spacing } from '../../lib/tokens';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
+import { PillButton } from '../ui/PillButton';
+import { ScreenContainer } from '../ui/ScreenContainer';
+import type { Answer } from './answer';
+import { ExplanationPanel } from './ExplanationPanel';
+
+interface QuestionLayoutProps {
+  header: ReactNode;
+  prompt: ReactNode;
+  options: ReactNode;
+  hint: ReactNode;
+  /** Null until the question is answered. The Explanation panel then replaces the hint. */
+  answer: Answer | null;
+  nextLabel: string;
+  onNext: () => void;
+}
+
+/** A whole screen for one question, before and after its answer. */
+export function QuestionLayout({
+  header,
+  prompt,
+  options,
+  hint,
+  answer,
+  nextLabel,
+  onNext,
+}: QuestionLayoutProps): ReactElement {
+  const { hasTwoColumns, isLandscape } = useResponsiveLayout();
+  const isSideBySide = hasTwoColumns && isLandscape;
+  const columnStyle = [styles.stack, isSideBySide && styles.column];
+
+  const footer = answer && (
+    <DoubleTapGuard>
+      <PillButton label={nextLabel} hasArrow onPress={onNext} />
+    </DoubleTapGuard>
+  );
+
+  return (
+    <ScreenContainer header={header} footer={footer} isWide={isSideBySide}>
+      <View style={[styles.content, !answer && styles.spread, isSideBySide && styles.row]}>
+        <View style={columnStyle}>
+          {prompt}
+          {answer && options}
+        </View>
+        <DoubleTapGuard style={columnStyle}>
+          {answer ? (
+            <ExplanationPanel answer={answer} />
+          ) : (
+            <>
+              {options}
+              {hint}
+            </>
+          )}
+        </DoubleTapGuard>
+      </View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  spread: { justifyContent: 'space-evenly', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  stack: { gap: spacing.md },
+  column: { flex: 1 },
+});

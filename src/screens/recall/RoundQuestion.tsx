@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '../../components/character/Glyph';
+import { getOptionStatus, OptionCard } from '../../components/question/OptionCard';
+import { QuestionLayout } from '../../components/question/QuestionLayout';
+import { SessionHeader } from '../../components/SessionHeader';
+import { AppText } from '../../components/ui/AppText';
+import { PillButton } from '../../components/ui/PillButton';
+import { SectionCard } from '../../components/ui/SectionCard';
+import { useLearnerStore } from '../../contexts/LearnerContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { getCharacter } from '../../data/catalog';
+import type { RecallQuestion, RecallRound } from '../../domain/learnerState';
+import { isAnswered } from '../../domain/round';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { spacing } from '../../lib/tokens';
+
+const PROMPT_HEIGHT_RATIO = 0.22;
+
+interface RoundQuestionProps {
+  round: RecallRound;
+  question: RecallQuestion;
+  questionIndex: number;
+  onNext: () => void;
+}
+
+export function RoundQuestion({
+  round,
+  question,
+  questionIndex,
+  onNext,
+}: RoundQuestionProps): ReactElement {
+  const { dispatch } = useLearnerStore();
+  const { accessibility } = useServices();
+  const { height } = useResponsiveLayout();
+  const { charId, chosen, assisted, becameRemembered, removedOption } = question;
+  const answer = chosen === null ? null : { charId, chosenId: chosen, assisted, becameRemembered };
+  const target = { roundId: round.id, questionIndex };
+
+  const requestHint = (): void => {
+    dispatch({ type: 'requestRoundHint', ...target });
+    accessibility.announce('One wrong choice removed. This answer counts as assisted.');
+  };
+
+  const header = (
+    <SessionHeader
+      title="Test my recall"
+      position={`Question ${questionIndex + 1} of ${round.questions.length}`}
+      steps={round.questions.map(isAnswered)}
+    />
+  );
+
+  const prompt = (
+    <SectionCard
+      accessible
+      style={[styles.prompt, !answer && { minHeight: height * PROMPT_HEIGHT_RATIO }]}
+    >
+      {!answer && (
+        <AppText variant="note" color="secondaryTextColor" isCentered>
+          Which character means
+        </AppText>
+      )}
+      <AppText testID="question-meaning" variant={answer ? 'subtitle' : 'display'} isCentered>
+        {getCharacter(charId).meaning}
+      </AppText>
+    </SectionCard>
+  );
+
+  const options = (
+    <View style={styles.options}>
+      {question.options.map((optionId) => (
+        <View key={optionId} style={styles.optionSlot}>
+          {optionId !== removedOption && (
+            <OptionCard
+              label={optionId}
+              status={getOptionStatus(optionId, charId, chosen)}
+              onPress={() =>
+                dispatch({ type: 'answerRoundQuestion', ...target, chosenId: optionId })
+              }
+              style={[styles.option, answer ? styles.answeredOption : styles.openOption]}
+            >
+              <Glyph charId={optionId} size={answer ? 60 : '70%'} />
+            </OptionCard>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+
+  const hint = (
+    <PillButton
+      variant="text"
+      icon={assisted ? 'bulb' : 'bulb-outline'}
+      label={assisted ? 'Hint used' : 'Hint: remove one'}
+      isDisabled={assisted}
+      onPress={requestHint}
+    />
+  );
+
+  return (
+    <QuestionLayout
+      header={header}
+      prompt={prompt}
+      options={options}
+      hint={hint}
+      answer={answer}
+      nextLabel={round.finished ? 'See result' : 'Next'}
+      onNext={onNext}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  options: { flexDirection: 'row', gap: spacing.md },
+  optionSlot: { flex: 1 },
+  option: { alignItems: 'center', justifyContent: 'center' },
+  openOption: { aspectRatio: 0.9 },
+  answeredOption: { height: 88 },
+});

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph } from '../../components/character/Glyph';
+import { WritingGrid } from '../../components/character/WritingGrid';
+import type { Answer } from '../../components/question/answer';
+import { getOptionStatus } from '../../components/question/OptionCard';
+import { QuestionLayout } from '../../components/question/QuestionLayout';
+import { AppText } from '../../components/ui/AppText';
+import { useLearnerStore } from '../../contexts/LearnerContext';
+import { getCharacter } from '../../data/catalog';
+import type { Character } from '../../domain/character';
+import type { LearnerState, PendingCheck } from '../../domain/learnerState';
+import { getProgress } from '../../domain/progress';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { spacing } from '../../lib/tokens';
+import { MeaningHint } from './MeaningHint';
+import { MeaningOption } from './MeaningOption';
+
+const GLYPH_HEIGHT_RATIO = 0.26;
+const ANSWERED_GLYPH_SIZE = 104;
+
+interface MeaningCheckProps {
+  character: Character;
+  /** The check as it was when the screen opened. The stored one is removed by the answer. */
+  check: PendingCheck;
+  header: ReactElement;
+  nextLabel: string;
+  onNext: () => void;
+}
+
+export function MeaningCheck({
+  character,
+  check,
+  ...layoutProps
+}: MeaningCheckProps): ReactElement {
+  const store = useLearnerStore();
+  const { height, isTextLarge } = useResponsiveLayout();
+  const [isAssisted, setIsAssisted] = useState(check.assisted);
+  const [answer, setAnswer] = useState<Answer | null>(null);
+  const charId = character.id;
+
+  const requestHint = (): void => {
+    store.dispatch({ type: 'requestCheckHint', charId });
+    setIsAssisted(true);
+  };
+
+  const submitAnswer = (chosenId: string): void => {
+    const isRemembered = (state: LearnerState): boolean =>
+      getProgress(state.progress, charId).stage === 'remembered';
+    const wasRemembered = isRemembered(store.getState());
+    const nextState = store.dispatch({ type: 'answerCheck', charId, chosenId });
+    const becameRemembered = !wasRemembered && isRemembered(nextState);
+    // Two taps can arrive before the next render. The store keeps the first, and so does this.
+    setAnswer((first) => first ?? { charId, chosenId, assisted: isAssisted, becameRemembered });
+  };
+
+  const options = check.options.map((optionId, optionIndex) => {
+    const status = getOptionStatus(optionId, charId, answer?.chosenId ?? null);
+    return (
+      status !== 'dismissed' && (
+        <MeaningOption
+          key={optionId}
+          optionIndex={optionIndex}
+          meaning={getCharacter(optionId).meaning}
+          status={status}
+          onPress={() => submitAnswer(optionId)}
+        />
+      )
+    );
+  });
+
+  const glyphSize = answer ? ANSWERED_GLYPH_SIZE : Math.round(height * GLYPH_HEIGHT_RATIO);
+  const glyph = (
+    <WritingGrid size={glyphSize} accessible role="img" aria-label={charId}>
+      <Glyph charId={charId} size={glyphSize} />
+    </WritingGrid>
+  );
+
+  return (
+    <QuestionLayout
+      {...layoutProps}
+      answer={answer}
+      prompt={
+        answer ? (
+          <View style={isTextLarge ? styles.prompt : styles.answeredPrompt}>
+            {glyph}
+            <View style={[styles.answeredOptions, !isTextLarge && styles.besideGlyph]}>
+              {options}
+            </View>
+          </View>
+        ) : (
+          <View style={styles.prompt}>
+            {glyph}
+            <AppText role="heading" variant="subtitle" isCentered>
+              What does it mean?
+            </AppText>
+          </View>
+        )
+      }
+      options={!answer && options}
+      hint={<MeaningHint character={character} isShown={isAssisted} onRequest={requestHint} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { alignItems: 'center', gap: spacing.md },
+  answeredPrompt: { flexDirection: 'row', gap: spacing.md },
+  answeredOptions: { alignSelf: 'stretch', gap: spacing.sm },
+  besideGlyph: { flex: 1 },
+});
