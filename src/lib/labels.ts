@@ -1,5 +1,6 @@
 import type { Level } from '../domain/character';
 import type { Focus, GuideStyle, Stage } from '../domain/learnerState';
+import type { MaskReason } from '../domain/masking';
 
 export const LEVEL_LABELS: Record<Level, string> = {
   1: 'Beginner',
@@ -31,4 +32,9 @@ export const STAGE_LABELS: Record<Stage, string> = {
   introduced: 'Introduced',
   practicing: 'Practicing',
   remembered: 'Remembered',
+};
+
+export const MASK_LABELS: Record<MaskReason, string> = {
+  untraced: 'Trace to unlock',
+  pendingCheck: 'Answer to unlock',
 };

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { parseTimeOfDay, serializeTimeOfDay } from './timeOfDay';
+import { convertTimeToDate, serializeTimeOfDay } from './timeOfDay';
 
 /** A time picker is open while it is mounted. */
 export interface TimePickerProps {
@@ -12,12 +12,6 @@ export interface TimePickerProps {
   onChange: (time: string) => void;
   /** Called when a dialog ends. An inline picker stays until its parent unmounts it. */
   onClose: () => void;
-}
-
-/** Uses a fixed date without a daylight saving transition, on which every `time` exists. */
-function convertTimeToDate(time: string): Date {
-  const { hour, minute } = parseTimeOfDay(time);
-  return new Date(2024, 0, 10, hour, minute);
 }
 
 function convertDateToTime(date: Date): string {

@@ -13,3 +13,9 @@ export function parseTimeOfDay(time: string): TimeOfDay {
 export function serializeTimeOfDay({ hour, minute }: TimeOfDay): string {
   return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
 }
+
+/** Uses a fixed date without a daylight saving transition, on which every `time` exists. */
+export function convertTimeToDate(time: string): Date {
+  const { hour, minute } = parseTimeOfDay(time);
+  return new Date(2024, 0, 10, hour, minute);
+}

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../contexts/ThemeContext';
-import type { CharacterProgress, Stage } from '../../domain/learnerState';
+import { type CharacterProgress, STAGES } from '../../domain/learnerState';
 import { STAGE_LABELS } from '../../lib/labels';
 import { type ColorName, radii, spacing } from '../../lib/tokens';
 import { AppText } from './AppText';
 
-export type BadgeStatus = Stage | 'needsReview';
+export const BADGE_STATUSES = [...STAGES, 'needsReview'] as const;
+export type BadgeStatus = (typeof BADGE_STATUSES)[number];
 
 export const BADGE_LABELS: Record<BadgeStatus, string> = {
   ...STAGE_LABELS,

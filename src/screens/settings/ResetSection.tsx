@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Dialog } from '../../components/ui/Dialog';
+import { DoubleTapGuard } from '../../components/ui/DoubleTapGuard';
+import { ListRow } from '../../components/ui/ListRow';
+import { PillButton } from '../../components/ui/PillButton';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { useLearnerStore } from '../../contexts/LearnerContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { spacing } from '../../lib/tokens';
+import { InfoItem } from './InfoItem';
+
+export function ResetSection(): ReactElement {
+  const navigation = useNavigation();
+  const { accessibility } = useServices();
+  const { dispatch } = useLearnerStore();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = (): void => setIsConfirming(false);
+
+  function resetProgress(): void {
+    closeDialog();
+    dispatch({ type: 'resetProgress' });
+    accessibility.announce('Your progress has been reset');
+    navigation.navigate('Tabs', { screen: 'Today' });
+  }
+
+  return (
+    <View>
+      <RowGroup>
+        <ListRow
+          icon="trash-outline"
+          label="Reset progress"
+          isDestructive
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowGroup>
+      <Dialog title="Reset progress?" isVisible={isConfirming} onDismiss={closeDialog}>
+        <InfoItem
+          icon="trash-outline"
+          isMuted
+          title="What goes"
+          text="Every character’s stage and review dates, today’s lesson, your answers and your recall rounds. This cannot be undone."
+        />
+        <InfoItem
+          icon="checkmark"
+          title="What stays"
+          text="Your settings, your reminder, and your study set with its order."
+        />
+        <DoubleTapGuard style={styles.buttons}>
+          <PillButton variant="destructive" label="Erase my progress" onPress={resetProgress} />
+          <PillButton variant="outline" label="Cancel" onPress={closeDialog} />
+        </DoubleTapGuard>
+      </Dialog>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
+});
