@@ -1,5 +1,11 @@
-import type { Point, Polyline } from '../character';
-import { getDistance, getMeanDistance, getOffset, getTurnAngle } from './geometry';
+import type { Point } from '../character';
+import {
+  getChordDeviations,
+  getDistance,
+  getMeanDistance,
+  getOffset,
+  getTurnAngle,
+} from './geometry';
 import type { MedianProfile, StrokeProfile } from './strokeProfile';
 
 const BOX_WIDTH = 1024;
@@ -65,11 +71,12 @@ export function isBent(median: MedianProfile): boolean {
 /** The bend ratio is the least-squares scale from the median's chord deviations to the drawn ones. */
 export function followsBend(drawn: StrokeProfile, median: MedianProfile): boolean {
   if (!isBent(median)) return true;
+  const drawnDeviations = getChordDeviations(drawn.samples);
   let productSum = 0;
   let squareSum = 0;
   for (let index = 0; index < median.chordDeviations.length; index++) {
     const deviation = median.chordDeviations[index]!;
-    productSum += deviation * drawn.chordDeviations[index]!;
+    productSum += deviation * drawnDeviations[index]!;
     squareSum += deviation * deviation;
   }
   return productSum / squareSum >= MIN_BEND_RATIO;

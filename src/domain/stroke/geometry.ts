@@ -1,5 +1,7 @@
 import type { Point, Polyline } from '../character';
 
+// The loops index their arrays: Hermes has no JIT, and its iterators and destructuring are slow.
+
 export function getDistance(from: Point, to: Point): number {
   const deltaX = to[0] - from[0];
   const deltaY = to[1] - from[1];
@@ -48,15 +50,6 @@ export function getTurnAngle(fromHeading: number, toHeading: number): number {
   return ((toHeading - fromHeading + 540) % 360) - 180;
 }
 
-/** Distance from `point` to the line through `from` and `to`; positive on the left of the line. */
-export function getLateralOffset(point: Point, from: Point, to: Point): number {
-  const lineLength = getDistance(from, to);
-  if (lineLength === 0) return 0;
-  const crossProduct =
-    (to[0] - from[0]) * (point[1] - from[1]) - (to[1] - from[1]) * (point[0] - from[0]);
-  return crossProduct / lineLength;
-}
-
 /** Centre of mass of a non-empty path, which does not depend on how densely it was sampled. */
 export function getCentroid(points: Polyline): Point {
   let sumX = 0;
@@ -100,4 +93,15 @@ export function getChordHeading(points: Polyline): number {
 /** Offset from the first point of a non-empty path to its last. */
 export function getChordOffset(points: Polyline): Point {
   return getOffset(points[0]!, points[points.length - 1]!);
+}
+
+/** Distance of each point from the chord, positive on its left; all 0 for a closed path. */
+export function getChordDeviations(points: Polyline): number[] {
+  const start = points[0]!;
+  const end = points[points.length - 1]!;
+  const chordLength = getDistance(start, end);
+  if (chordLength === 0) return points.map(() => 0);
+  const unitX = (end[0] - start[0]) / chordLength;
+  const unitY = (end[1] - start[1]) / chordLength;
+  return points.map((point) => unitX * (point[1] - start[1]) - unitY * (point[0] - start[0]));
 }

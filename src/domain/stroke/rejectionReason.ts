@@ -8,7 +8,12 @@ import {
 } from './criteria';
 import { getOffset } from './geometry';
 import { getBestFitDistance, getFitDistance, hasSimilarShape } from './strokeFit';
-import { createMedianProfile, type MedianProfile, type StrokeProfile } from './strokeProfile';
+import {
+  createMedianProfile,
+  createProfile,
+  type MedianProfile,
+  type StrokeProfile,
+} from './strokeProfile';
 
 export type RejectionReason =
   'tap' | 'reversed' | 'outOfOrder' | 'wrongStart' | 'tooShort' | 'wrongShape';
@@ -40,12 +45,12 @@ export function getRejectionReason(
   offsets: readonly Point[],
   laterStrokeDistance: number,
 ): RejectionReason {
-  const reversed = createMedianProfile([...median.samples].reverse());
+  const reversed = createProfile([...drawn.samples].reverse());
   const chords = isBent(median) ? [createMedianProfile([median.start, median.end])] : [];
   const prefixes = isLongEnough(drawn, median) ? [] : [createPrefixProfile(median, drawn.length)];
   const mistakes: { reason: RejectionReason; distance: number }[] = [
     { reason: 'outOfOrder', distance: laterStrokeDistance },
-    { reason: 'reversed', distance: getBestFitDistance(drawn, [reversed], offsets) },
+    { reason: 'reversed', distance: getBestFitDistance(reversed, [median], offsets) },
     { reason: 'tooShort', distance: getBestFitDistance(drawn, prefixes, offsets) },
     { reason: 'wrongShape', distance: getBestFitDistance(drawn, chords, offsets) },
   ];

@@ -21,7 +21,7 @@ const MIN_SWEEP_ANGLE_BEFORE_CORNER = 100;
 const MAX_LEAN_AFTER_CORNER = { offset: 45, slope: 0.25 };
 const MAX_DOT_LENGTH = 250;
 /** The left dot of 宀 starts steeply, without the entry flick of a short vertical or sweep. */
-const LEFT_DOT = { minHeading: -117, maxHeading: -95, maxEntryHeading: -65 };
+const LEFT_DOT = { minHeading: -117, maxHeading: -95, maxEntryHeading: -61 };
 
 /** Heading of the last third. */
 function getEndHeading(section: Polyline): number {

@@ -1,9 +1,9 @@
 import type { Point, Polyline } from '../character';
 import {
   getCentroid,
+  getChordDeviations,
   getChordHeading,
   getDistance,
-  getLateralOffset,
   getMeanDistance,
   getOffset,
   getPathLength,
@@ -13,7 +13,7 @@ import { splitIntoSections } from './strokeSections';
 
 const SAMPLE_COUNT = 32;
 
-/** An ending counts as a hook when it points up or left. Without its downward hook, 宀 is a bar. */
+/** Only a hook that points up or left is optional. Without that of 宀, a plain horizontal remains. */
 const MIN_OPTIONAL_HOOK_HEADING = 20;
 /** A hook is a minor part of its stroke. A longer ending is a bend, and must be written. */
 const MAX_OPTIONAL_HOOK_LENGTH_RATIO = 0.35;
@@ -28,11 +28,11 @@ export interface StrokeProfile {
   chordLength: number;
   /** Heading from `start` to `end`, in degrees. */
   heading: number;
-  /** Signed distance of each sample from the chord. */
-  chordDeviations: readonly number[];
 }
 
 export interface MedianProfile extends StrokeProfile {
+  /** Signed distance of each sample from the chord. */
+  chordDeviations: readonly number[];
   maxChordDeviation: number;
   /** Present when the median ends in a hook that the learner may leave out. */
   withoutHook?: MedianProfile;
@@ -40,18 +40,16 @@ export interface MedianProfile extends StrokeProfile {
 
 /** `points` must not be empty. */
 export function createProfile(points: Polyline): StrokeProfile {
-  const samples = resamplePath(points, SAMPLE_COUNT);
   const start = points[0]!;
   const end = points[points.length - 1]!;
   return {
-    samples,
+    samples: resamplePath(points, SAMPLE_COUNT),
     start,
     end,
     centroid: getCentroid(points),
     length: getPathLength(points),
     chordLength: getDistance(start, end),
     heading: getChordHeading(points),
-    chordDeviations: samples.map((sample) => getLateralOffset(sample, start, end)),
   };
 }
 
@@ -66,8 +64,9 @@ function removeOptionalHook(median: Polyline): Polyline | undefined {
 
 export function createMedianProfile(median: Polyline, withoutHook?: MedianProfile): MedianProfile {
   const profile = createProfile(median);
-  const maxChordDeviation = Math.max(...profile.chordDeviations.map(Math.abs));
-  return Object.assign(profile, { maxChordDeviation, withoutHook });
+  const chordDeviations = getChordDeviations(profile.samples);
+  const maxChordDeviation = Math.max(...chordDeviations.map(Math.abs));
+  return Object.assign(profile, { chordDeviations, maxChordDeviation, withoutHook });
 }
 
 const profilesByMedian = new WeakMap<Polyline, MedianProfile>();

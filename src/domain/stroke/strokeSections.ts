@@ -25,7 +25,7 @@ function removeEntryFlick(median: Polyline): Polyline {
   return median;
 }
 
-/** Joins the two neighbours that turn least, again and again, until only corners remain. */
+/** Joins the two neighbours that turn least until only corners remain. */
 function mergeSmoothSections(sections: Polyline[]): Polyline[] {
   const headings = sections.map(getChordHeading);
   const turnAngles = headings
