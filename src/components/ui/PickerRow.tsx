@@ -90,6 +90,13 @@ export function PickerRow<Value extends string | number>({
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is exactly 0.
-  invisibleOverlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  invisibleOverlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+    color: 'transparent',
+    backgroundColor: 'transparent',
+  },
   wheelItem: { fontFamily: fontFamilies.regular, fontSize: textVariants.heading.fontSize },
 });

@@ -8,8 +8,8 @@ import { radii } from '../../lib/tokens';
 import { Touchable } from './Touchable';
 
 const TRACK_WIDTH = 48;
-const THUMB_SIZE = 22;
-const THUMB_INSET = 4;
+const THUMB_SIZE = 24;
+const THUMB_INSET = 3;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * THUMB_INSET;
 const SLIDE_DURATION_MS = 150;
 
@@ -35,7 +35,6 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
         <Animated.View
           style={[
             styles.thumb,
-            isOn && styles.activeThumb,
             {
               transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
               transitionProperty: 'transform',
@@ -54,14 +53,13 @@ const useStyles = createThemedStyles((colors) => ({
     width: TRACK_WIDTH,
     padding: THUMB_INSET,
     borderRadius: radii.full,
-    backgroundColor: colors.borderColor,
+    backgroundColor: colors.switchOffColor,
   },
-  activeTrack: { backgroundColor: colors.accentFillColor },
+  activeTrack: { backgroundColor: colors.switchOnColor },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.full,
-    backgroundColor: colors.secondaryTextColor,
+    backgroundColor: colors.switchThumbColor,
   },
-  activeThumb: { backgroundColor: colors.accentFillTextColor },
 }));

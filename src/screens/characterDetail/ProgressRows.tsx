@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/ui/ListRow';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { getBadgeStatus } from '../../components/ui/StageBadge';
 import { Toggle } from '../../components/ui/Toggle';
 import { useLearnerSelector, useLearnerStore } from '../../contexts/LearnerContext';
 import { useToday } from '../../contexts/TodayContext';
@@ -30,7 +31,10 @@ export function ProgressRows({ progress }: { progress: CharacterProgress }): Rea
   const isIncluded = useLearnerSelector((state) => !getExcludedIds(state.studySet).has(charId));
   return (
     <RowGroup>
-      <ListRow icon="leaf-outline" label="Stage" value={STAGE_LABELS[stage]} />
+      {/* The badge shows the stage, except while "Needs review" replaces it. */}
+      {getBadgeStatus(progress) !== stage && (
+        <ListRow icon="leaf-outline" label="Stage" value={STAGE_LABELS[stage]} />
+      )}
       <ListRow
         icon="checkmark-done-outline"
         label="Recalled unaided"

@@ -12,7 +12,7 @@ import { radii, spacing } from '../../lib/tokens';
 const FRAME_SIZE = 56;
 
 /** In dataset units. */
-const START_DOT = { radius: 58, borderWidth: 28 };
+const START_DOT = { radius: 40, borderWidth: 24 };
 
 /** One frame for each stroke, with a dot where the stroke starts. */
 export const StrokeOrderCard = memo(function StrokeOrderCard({

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { getCharacter } from '../../data/catalog';
 import type { MaskReason } from '../../domain/masking';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatCount } from '../../lib/formatCount';
 import { MASK_LABELS } from '../../lib/labels';
+
+/** In points at 100% text. A row that cannot give the lines this width wraps. */
+const MIN_WIDTH = 84;
 
 export interface CharacterSummaryProps {
   charId: string;
@@ -27,9 +31,10 @@ export function describeCharacter(summary: CharacterSummaryProps): string {
 /** The two lines beside a glyph in a list. */
 export function CharacterSummary(props: CharacterSummaryProps): ReactElement {
   const [title, detail] = getSummaryLines(props);
+  const { fontScale } = useResponsiveLayout();
   const isMasked = props.maskReason !== null;
   return (
-    <View style={styles.lines}>
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH * fontScale }}>
       <AppText
         variant={isMasked ? 'note' : 'bodyStrong'}
         color={isMasked ? 'secondaryTextColor' : 'primaryTextColor'}
@@ -42,8 +47,3 @@ export function CharacterSummary(props: CharacterSummaryProps): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Anything that would leave the lines less than `flexBasis` wraps below them.
-  lines: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
-});

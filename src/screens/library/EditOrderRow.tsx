@@ -18,8 +18,7 @@ import {
 interface EditOrderRowProps extends CharacterSummaryProps {
   index: number;
   rowCount: number;
-  /** False where the text would not fit beside the glyph and the two controls. */
-  hasSummary: boolean;
+  isTextLarge: boolean;
   onMove: (charId: string, toIndex: number) => void;
 }
 
@@ -28,7 +27,7 @@ export const EditOrderRow = memo(function EditOrderRow({
   maskReason,
   index,
   rowCount,
-  hasSummary,
+  isTextLarge,
   onMove,
 }: EditOrderRowProps): ReactElement {
   const styles = useStyles();
@@ -51,13 +50,15 @@ export const EditOrderRow = memo(function EditOrderRow({
         accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={performMove}
         onLongPress={startDrag}
-        style={styles.content}
+        style={[styles.content, isTextLarge && styles.wrappedContent]}
       >
         <GlyphTile charId={charId} size={48} />
-        {hasSummary && <CharacterSummary charId={charId} maskReason={maskReason} />}
-        <AppText variant="caption" color="secondaryTextColor" style={styles.position}>
-          {index + 1}
-        </AppText>
+        <CharacterSummary charId={charId} maskReason={maskReason} />
+        {!isTextLarge && (
+          <AppText variant="caption" color="secondaryTextColor" style={styles.position}>
+            {index + 1}
+          </AppText>
+        )}
       </Touchable>
       <View style={styles.control}>
         {index > 0 && (
@@ -100,10 +101,11 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     padding: spacing.sm,
     paddingRight: 0,
   },
+  wrappedContent: { flexWrap: 'wrap' },
   position: { fontVariant: ['tabular-nums'] },
   control: { alignItems: 'center', justifyContent: 'center', width: sizes.minTouchTarget },
 }));

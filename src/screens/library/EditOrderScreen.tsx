@@ -31,7 +31,7 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
   const { accessibility } = useServices();
   const { dispatch } = useLearnerStore();
   const { isReduceMotionEnabled } = useAccessibilitySettings();
-  const { isTextLarge, hasTwoColumns } = useResponsiveLayout();
+  const { isTextLarge } = useResponsiveLayout();
   const { progress, lesson, studySet, settings } = useLearnerState();
   const [moveMessage, setMoveMessage] = useState<string | null>(null);
   const included = useMemo(
@@ -76,7 +76,7 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
             maskReason={getMaskReason(progress, lesson, id)}
             index={index}
             rowCount={rowCount}
-            hasSummary={hasTwoColumns || !isTextLarge}
+            isTextLarge={isTextLarge}
             onMove={moveCharacter}
           />
         )}
@@ -87,8 +87,8 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
         windowSize={LIST_WINDOW_SIZE}
         ListHeaderComponent={
           <AppText variant="note" color="secondaryTextColor" style={styles.instructions}>
-            Your next lessons take new characters from the top. Drag a handle, or tap an arrow to
-            move a character to the top.
+            Lessons take new characters from the top. Drag a handle, or tap an arrow to move to the
+            top.
           </AppText>
         }
         style={styles.list}

@@ -69,7 +69,6 @@ export function LibraryList({
       // FlatList does not support a change of `numColumns`.
       key={columnCount}
       ref={listRef}
-      strictMode
       data={results}
       renderItem={renderRow}
       numColumns={columnCount}

@@ -6,7 +6,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { ScreenContainer } from '../../components/ui/ScreenContainer';
 import { useLearnerSelector } from '../../contexts/LearnerContext';
@@ -15,6 +14,7 @@ import { characters } from '../../data/catalog';
 import { getOrderedCharacters } from '../../domain/studySet';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatCount } from '../../lib/formatCount';
+import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { LibraryControls } from './LibraryControls';
 import { EMPTY_FILTER, filterCharacters, type LibraryFilter } from './libraryFilter';
 import { LibraryList } from './LibraryList';
@@ -57,8 +57,7 @@ export function LibraryScreen(): ReactElement {
   );
 
   return (
-    // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingArea>
       <ScreenContainer isScrollable={false} isWide>
         {areControlsPinned && controls}
         <LibraryList
@@ -68,7 +67,7 @@ export function LibraryScreen(): ReactElement {
           emptyState={<NoResults filter={appliedFilter} onChange={updateFilter} />}
         />
       </ScreenContainer>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 
@@ -87,7 +86,3 @@ function useResultAnnouncement(filter: LibraryFilter, resultCount: number): void
     return () => clearTimeout(timer);
   }, [filter]);
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { PillButton } from '../../components/ui/PillButton';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import type { LibraryFilter } from './libraryFilter';
 
 export const NO_RESULTS_TITLE = 'No characters match';
@@ -13,15 +14,14 @@ interface NoResultsProps {
 }
 
 export function NoResults({ filter, onChange }: NoResultsProps): ReactElement {
+  const { isTextLarge } = useResponsiveLayout();
   const hasChipFilter = filter.stage !== 'all' || filter.focus !== 'all';
   return (
     <EmptyState
-      illustration={<IconCircle icon="search" size={64} />}
+      illustration={!isTextLarge && <IconCircle icon="search" size={64} />}
       title={NO_RESULTS_TITLE}
       message={
-        hasChipFilter
-          ? 'Try another stage or focus.'
-          : 'Try pinyin such as “ri”, or a meaning such as “sun”.'
+        hasChipFilter ? 'Try another stage or focus.' : 'Try pinyin (ri) or an English word (sun).'
       }
     >
       {hasChipFilter ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { BackHeader } from '../../components/ui/BackHeader';
+import { PillButton } from '../../components/ui/PillButton';
 import { ScreenContainer } from '../../components/ui/ScreenContainer';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { credits } from '../../data/licenses';
@@ -10,7 +11,7 @@ import { spacing } from '../../lib/tokens';
 import type { RootScreenProps } from '../../navigation/routes';
 import { splitIntoParagraphs } from './licenseParagraphs';
 
-export function LicenseScreen({ route }: RootScreenProps<'License'>): ReactElement {
+export function LicenseScreen({ navigation, route }: RootScreenProps<'License'>): ReactElement {
   const credit = credits.find(({ title }) => title === route.params.title);
   if (!credit) throw new Error(`title "${route.params.title}" is not in credits`);
 
@@ -31,6 +32,7 @@ export function LicenseScreen({ route }: RootScreenProps<'License'>): ReactEleme
           </AppText>
         ))}
       </SectionCard>
+      <PillButton variant="text" label="All credits" onPress={() => navigation.goBack()} />
     </ScreenContainer>
   );
 }
