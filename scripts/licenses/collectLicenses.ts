@@ -70,13 +70,14 @@ export function collectLicenses(): LicenseFile {
     .map(readLibraryCredit)
     .sort((first, second) => first.title.localeCompare(second.title, 'en'));
   const credits = [...collectAssetCredits(), ...libraryCredits];
-  const licenseTexts = [...new Set(credits.map((credit) => credit.licenseText))];
+  const splitParagraphs = (text: string): string[] => text.split('\n\n');
+  const paragraphs = [...new Set(credits.flatMap((credit) => splitParagraphs(credit.licenseText)))];
 
   return {
     credits: credits.map(({ licenseText, ...credit }) => ({
       ...credit,
-      licenseTextIndex: licenseTexts.indexOf(licenseText),
+      paragraphIndexes: splitParagraphs(licenseText).map((text) => paragraphs.indexOf(text)),
     })),
-    licenseTexts,
+    paragraphs,
   };
 }

@@ -10,15 +10,16 @@ export interface Credit {
 
 /** The format of licenses.json, which `npm run build:licenses` generates. */
 export interface LicenseFile {
-  credits: (Omit<Credit, 'licenseText'> & { licenseTextIndex: number })[];
-  licenseTexts: string[];
+  credits: (Omit<Credit, 'licenseText'> & { paragraphIndexes: number[] })[];
+  /** Each distinct paragraph once: most licences differ only in their copyright line. */
+  paragraphs: string[];
 }
 
 const licenseFile = licenseJson as LicenseFile;
 
 export const credits: readonly Credit[] = licenseFile.credits.map(
-  ({ licenseTextIndex, ...credit }) => ({
+  ({ paragraphIndexes, ...credit }) => ({
     ...credit,
-    licenseText: licenseFile.licenseTexts[licenseTextIndex]!,
+    licenseText: paragraphIndexes.map((index) => licenseFile.paragraphs[index]).join('\n\n'),
   }),
 );
