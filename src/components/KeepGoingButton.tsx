@@ -1,26 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { useLearnerState, useLearnerStore } from '../contexts/LearnerContext';
-import { useServices } from '../contexts/ServicesContext';
 import { useToday } from '../contexts/TodayContext';
 import { characters } from '../data/catalog';
-import { findExtraItem, getNextItem, selectPracticeCharacter } from '../domain/lesson';
+import { findExtraItem, getNextItem } from '../domain/lesson';
+import { getTracedIds } from '../domain/round';
+import { FreePracticeButton, type TraceButtonProps } from './FreePracticeButton';
 import { AppText } from './ui/AppText';
 import { PillButton } from './ui/PillButton';
 
-interface KeepGoingButtonProps {
-  variant: 'primary' | 'text';
-  openTrace: (params: ReactNavigation.RootParamList['Trace']) => void;
-}
-
 /** Adds one item to a finished lesson, or offers free practice when none is left to add. */
-export function KeepGoingButton({ variant, openTrace }: KeepGoingButtonProps): ReactElement {
+export function KeepGoingButton({ variant, openTrace }: TraceButtonProps): ReactElement {
   const state = useLearnerState();
   const { dispatch } = useLearnerStore();
-  const { random } = useServices();
   const today = useToday();
   const unfinishedItem = state.lesson ? getNextItem(state.lesson) : undefined;
-  const buttonProps = { variant, hasArrow: variant === 'primary' };
 
   const openExtraItem = (): void => {
     const { lesson } = dispatch({ type: 'addExtraItem' });
@@ -28,20 +22,24 @@ export function KeepGoingButton({ variant, openTrace }: KeepGoingButtonProps): R
     if (item) openTrace({ charId: item.charId, mode: 'lesson' });
   };
 
-  const openFreePractice = (): void => {
-    const charId = selectPracticeCharacter(state, characters, random);
-    if (charId) openTrace({ charId, mode: 'practice' });
-  };
-
   if (unfinishedItem ?? findExtraItem(state, characters, today)) {
-    return <PillButton {...buttonProps} label="Keep going" onPress={openExtraItem} />;
+    return (
+      <PillButton
+        variant={variant}
+        label="Keep going"
+        hasArrow={variant === 'primary'}
+        onPress={openExtraItem}
+      />
+    );
   }
   return (
     <>
       <AppText variant="note" color="secondaryTextColor" isCentered>
         Nothing is left to add today.
       </AppText>
-      <PillButton {...buttonProps} label="Free practice" onPress={openFreePractice} />
+      {getTracedIds(state, characters).length > 0 && (
+        <FreePracticeButton variant={variant} openTrace={openTrace} />
+      )}
     </>
   );
 }

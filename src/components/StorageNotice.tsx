@@ -14,8 +14,8 @@ import { IconButton } from './ui/IconButton';
 import { PillButton } from './ui/PillButton';
 
 const MESSAGES: Record<StorageProblem, string> = {
-  readFailed: 'Your saved data could not be opened. It is still there.',
-  newerVersion: 'Your saved data needs a newer Inkday. It is still there.',
+  readFailed: 'Your saved data is safe but did not open. New practice may not be saved.',
+  newerVersion: 'Your saved data needs a newer Inkday. New practice may not be saved.',
   writeFailed: 'Your latest changes are not saved yet. Is the device full?',
   dataDamaged: 'Some saved data was damaged and has been set aside.',
 };

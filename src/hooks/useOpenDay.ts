@@ -12,9 +12,10 @@ export function useOpenDay(): void {
   const { dispatch } = useLearnerStore();
   const isFocused = useIsFocused();
   const today = useToday();
-  const lessonDate = useLearnerSelector((state) => state.lesson?.date);
+  // A storage retry can restore an older lesson, which must then be rebuilt too.
+  const lesson = useLearnerSelector((state) => state.lesson);
 
   useLayoutEffect(() => {
-    if (isFocused && lessonDate !== today) dispatch({ type: 'openDay' });
-  }, [dispatch, isFocused, lessonDate, today]);
+    if (isFocused) dispatch({ type: 'openDay' });
+  }, [dispatch, isFocused, lesson, today]);
 }

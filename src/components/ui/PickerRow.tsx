@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0.01,
+    opacity: 0.001,
     color: 'transparent',
     backgroundColor: 'transparent',
   },

@@ -1,5 +1,11 @@
 import { type Dispatch, type ReactElement, type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { Character } from '../../domain/character';
 import type { GuideStyle } from '../../domain/learnerState';
@@ -41,6 +47,8 @@ export function WritingPad({
   const { isLandscape, isCompact } = useWritingLayout();
   const [canvasSize, setCanvasSize] = useState(0);
   const isComplete = isTraceComplete(session);
+  const minHeight = isComplete ? MIN_FINISHED_CANVAS_SIZE : MIN_CANVAS_SIZE;
+  const columnWidth = Math.min(useWindowDimensions().width - 2 * spacing.lg, sizes.maxColumnWidth);
 
   const measureCanvas = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setCanvasSize(Math.floor(Math.min(layout.width, layout.height, sizes.maxColumnWidth)));
@@ -49,10 +57,7 @@ export function WritingPad({
     <View
       testID="trace-canvas-frame"
       onLayout={measureCanvas}
-      style={[
-        styles.canvasFrame,
-        { minHeight: isComplete ? MIN_FINISHED_CANVAS_SIZE : MIN_CANVAS_SIZE },
-      ]}
+      style={[styles.canvasFrame, { minHeight }, !isLandscape && { maxHeight: columnWidth }]}
     >
       {canvasSize > 0 && (
         <FadeIn style={styles.canvas}>
@@ -103,8 +108,10 @@ export function WritingPad({
           <ScrollView style={styles.prompt} alwaysBounceVertical={false}>
             {prompt}
           </ScrollView>
-          {status}
-          {canvas}
+          <View style={styles.writingArea}>
+            {status}
+            {canvas}
+          </View>
           {controls}
         </View>
       )}
@@ -119,7 +126,9 @@ const styles = StyleSheet.create({
   panel: { width: '38%', minWidth: 340, justifyContent: 'center', gap: spacing.md },
   compactPanel: { width: '50%', minWidth: 0, gap: 0 },
   prompt: { flexGrow: 0 },
-  canvasFrame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Anchored at the bottom, so that a taller prompt takes the spare room and the canvas stays put.
+  writingArea: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  canvasFrame: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center' },
   // Out of the layout flow, so that the frame's size never depends on the canvas's.
   canvas: { position: 'absolute' },
   controls: { justifyContent: 'flex-end', minHeight: 56, marginTop: spacing.sm },

@@ -31,7 +31,7 @@ function getTexts({ unfinishedRound, dueCount }: RoundCardProps): {
       buttonLabel: 'Continue round',
     };
   }
-  const dueSentence = dueCount > 0 ? ` ${formatReadyCount(dueCount)}.` : '';
+  const dueSentence = dueCount > 0 ? `\n${formatReadyCount(dueCount)}.` : '';
   return {
     title: 'Five quick questions',
     message: `Match each meaning to its character.${dueSentence}`,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { KeepGoingButton } from '../../components/KeepGoingButton';
+import { FreePracticeButton } from '../../components/FreePracticeButton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { PillButton } from '../../components/ui/PillButton';
@@ -42,7 +42,7 @@ export function EmptyLessonCard(): ReactElement {
         title="Nothing is due today"
         message={`Your next review is ${formatDaysUntil(nextDueDate, today)}, on ${formatLongDate(nextDueDate)}.`}
       >
-        <KeepGoingButton
+        <FreePracticeButton
           variant="primary"
           openTrace={(params) => navigation.navigate('Trace', params)}
         />

@@ -33,7 +33,7 @@ export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
             {getTitle(items.length === LESSON_SIZE, !nextItem)}
           </AppText>
           <AppText variant="note" color="secondaryTextColor">
-            {nextItem ? formatLessonMix(items, 'to review') : 'Stop here, or practise more.'}
+            {nextItem ? formatLessonMix(items, 'to review') : 'Stop here, or keep going.'}
           </AppText>
         </View>
         <View style={styles.counter}>
