@@ -7,7 +7,6 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  icon: '../assets/icons/icon.png',
   ios: { supportsTablet: true },
   web: { favicon: '../assets/icons/icon.png' },
 };

@@ -1,19 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../src/components/ui/AppText';
+import { useColors } from '../../src/contexts/ThemeContext';
 import { parseTimeOfDay, serializeTimeOfDay } from '../../src/services/timeOfDay';
 import type { TimePickerProps } from '../../src/services/TimePicker';
 
 const MINUTE_STEP = 5;
-
-/** Neutral colours, because the picker that this stands in for is drawn by the system. */
-const DARK_COLORS = { text: '#FFFFFF', fill: '#00000040' };
-const LIGHT_COLORS = { text: '#1F2937', fill: '#0000000D' };
-
-function useColors(): typeof DARK_COLORS {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-}
 
 interface StepButtonProps {
   label: string;
@@ -28,9 +22,9 @@ function StepButton({ label, icon, onPress }: StepButtonProps): ReactElement {
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.cell, pressed && { backgroundColor: colors.fill }]}
+      style={({ pressed }) => [styles.cell, pressed && { backgroundColor: colors.insetColor }]}
     >
-      <Ionicons name={icon} size={22} color={colors.text} />
+      <Ionicons name={icon} size={22} color={colors.primaryTextColor} />
     </Pressable>
   );
 }
@@ -46,8 +40,8 @@ function Stepper({ name, value, onStep }: StepperProps): ReactElement {
   return (
     <View>
       <StepButton label={`Next ${name}`} icon="chevron-up" onPress={() => onStep(1)} />
-      <View style={[styles.cell, { backgroundColor: colors.fill }]}>
-        <Text style={[styles.value, { color: colors.text }]}>{value}</Text>
+      <View style={[styles.cell, { backgroundColor: colors.insetColor }]}>
+        <AppText variant="subtitle">{value}</AppText>
       </View>
       <StepButton label={`Previous ${name}`} icon="chevron-down" onPress={() => onStep(-1)} />
     </View>
@@ -94,5 +88,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 12,
   },
-  value: { fontSize: 24, fontVariant: ['tabular-nums'] },
 });
