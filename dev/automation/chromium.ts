@@ -9,7 +9,8 @@ export const PHONE_CONTEXT = {
 } satisfies BrowserContextOptions;
 
 export function getLaunchOptions(): LaunchOptions {
-  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+  const configuredPath = process.env.CHROMIUM_PATH as string | undefined;
+  const executablePath = configuredPath ?? which.sync('chromium', { nothrow: true });
   if (!executablePath) {
     throw new Error('chromium is not on PATH; install it, or set CHROMIUM_PATH to its executable');
   }

@@ -31,3 +31,9 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 export function isCurrentDay(date: LocalDate, today: LocalDate): boolean {
   return date === today || date === addLocalDays(today, 1);
 }
+
+/** A comparator that sorts the earliest date first. */
+export function compareLocalDates(first: LocalDate, second: LocalDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

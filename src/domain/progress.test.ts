@@ -5,7 +5,7 @@ import {
   TODAY,
   TOMORROW,
 } from '../../test/support/builders';
-import { applyTrace, countStages, getProgress } from './progress';
+import { applyTrace, countStages, getProgress, getRecentIds } from './progress';
 
 describe('getProgress', () => {
   it('returns an untraced record for a character without one', () => {
@@ -53,5 +53,16 @@ describe('applyTrace', () => {
   it('returns the same record for a remembered character', () => {
     const progress = buildProgress({ stage: 'remembered' });
     expect(applyTrace(progress, TODAY)).toBe(progress);
+  });
+});
+
+describe('getRecentIds', () => {
+  it('sorts by lastReviewed, latest first', () => {
+    const progressById = {
+      ...buildProgressById('A', { lastReviewed: '2026-03-01' }),
+      ...buildProgressById('B', { lastReviewed: TODAY }),
+    };
+
+    expect(getRecentIds(progressById)).toEqual(['B', 'A']);
   });
 });

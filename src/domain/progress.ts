@@ -1,6 +1,6 @@
 import type { Character } from './character';
 import type { CharacterProgress, LocalDate, ProgressById, Stage } from './learnerState';
-import { addLocalDays } from './localDate';
+import { addLocalDays, compareLocalDates } from './localDate';
 
 /** Returns a default record for a new character. */
 export function getProgress(progressById: ProgressById, charId: string): CharacterProgress {
@@ -53,4 +53,13 @@ export function applyTrace(progress: CharacterProgress, today: LocalDate): Chara
     };
   }
   return progress.stage === 'introduced' ? { ...progress, stage: 'practicing' } : progress;
+}
+
+/** Returns the traced characters, latest `lastReviewed` first. */
+export function getRecentIds(progressById: ProgressById): string[] {
+  const getDate = ({ lastReviewed }: CharacterProgress): string => lastReviewed ?? '';
+  return Object.values(progressById)
+    .filter(({ traced }) => traced)
+    .sort((first, second) => compareLocalDates(getDate(second), getDate(first)))
+    .map(({ charId }) => charId);
 }

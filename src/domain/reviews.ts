@@ -1,6 +1,6 @@
 import type { Character } from './character';
 import type { CharacterProgress, LearnerState, LocalDate } from './learnerState';
-import { addLocalDays } from './localDate';
+import { addLocalDays, compareLocalDates } from './localDate';
 import { getIncludedCharacters } from './studySet';
 
 const FORECAST_DAY_COUNT = 7;
@@ -58,16 +58,9 @@ function getSchedule(state: LearnerState, characters: readonly Character[]): Sch
   return getIncludedCharacters(state.studySet, state.settings.level, characters)
     .map(({ id }) => state.progress[id])
     .filter(isScheduled)
-    .sort(compareDueDates);
+    .sort((first, second) => compareLocalDates(first.dueDate, second.dueDate));
 }
 
 function isScheduled(progress: CharacterProgress | undefined): progress is ScheduledProgress {
   return progress !== undefined && progress.traced && progress.dueDate !== null;
-}
-
-function compareDueDates(first: ScheduledProgress, second: ScheduledProgress): number {
-  if (first.dueDate === second.dueDate) {
-    return 0;
-  }
-  return first.dueDate < second.dueDate ? -1 : 1;
 }

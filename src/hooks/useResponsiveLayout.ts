@@ -5,6 +5,7 @@ import { useAccessibilitySettings } from './useAccessibilitySettings';
 
 /** Below this column width, in points at 100% text, labels do not fit side by side. */
 const MIN_ROW_WIDTH = 300;
+const MIN_TABLET_HEIGHT = 700;
 
 interface ResponsiveLayout {
   width: number;
@@ -14,6 +15,8 @@ interface ResponsiveLayout {
   /** The multiplier that applies to reading sizes. */
   fontScale: number;
   hasTwoColumns: boolean;
+  /** Whether the window has room for two columns and is tall too, unlike a phone on its side. */
+  isTablet: boolean;
   isLandscape: boolean;
   /** Whether the text is so large for the window that rows should stack or drop their labels. */
   isTextLarge: boolean;
@@ -31,6 +34,7 @@ export function useResponsiveLayout(): ResponsiveLayout {
     columnWidth,
     fontScale,
     hasTwoColumns,
+    isTablet: hasTwoColumns && height >= MIN_TABLET_HEIGHT,
     isLandscape: width > height,
     isTextLarge,
   };

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { openScene, SCENES } from '../../dev/automation/scenes';
 import { VIEWPORTS } from '../../dev/automation/viewports';

@@ -30,8 +30,10 @@ export function QuestionLayout({
   nextLabel,
   onNext,
 }: QuestionLayoutProps): ReactElement {
-  const { hasTwoColumns, isLandscape } = useResponsiveLayout();
-  const isSideBySide = hasTwoColumns && isLandscape;
+  const { hasTwoColumns, isLandscape, isTablet } = useResponsiveLayout();
+  const isSideBySide = hasTwoColumns && isLandscape && (answer !== null || !isTablet);
+  // On a phone the explanation is taller than the window, and centring would hide the answer.
+  const rowStyle = [styles.row, answer && !isTablet && styles.topAligned];
   const columnStyle = [styles.stack, isSideBySide && styles.column];
 
   const footer = answer && (
@@ -41,8 +43,13 @@ export function QuestionLayout({
   );
 
   return (
-    <ScreenContainer header={header} footer={footer} isWide={isSideBySide}>
-      <View style={[styles.content, !answer && styles.spread, isSideBySide && styles.row]}>
+    <ScreenContainer
+      header={header}
+      footer={footer}
+      isWide={isSideBySide}
+      scrollKey={answer ? 'explanation' : 'question'}
+    >
+      <View style={[styles.content, !answer && styles.spread, isSideBySide && rowStyle]}>
         <View style={columnStyle}>
           {prompt}
           {answer && options}
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   spread: { justifyContent: 'space-evenly', gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  topAligned: { alignItems: 'flex-start' },
   stack: { gap: spacing.md },
   column: { flex: 1 },
 });

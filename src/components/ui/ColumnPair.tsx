@@ -18,6 +18,6 @@ export function ColumnPair({ start, end }: { start: ReactNode; end: ReactNode })
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -16,6 +16,8 @@ interface ScreenContainerProps {
   isScrollable?: boolean;
   /** Allows the width of two columns where the window has room for them. */
   isWide?: boolean;
+  /** A change of it scrolls back to the top. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function ScreenContainer({
   footer,
   isScrollable = true,
   isWide = false,
+  scrollKey,
   children,
 }: ScreenContainerProps): ReactElement {
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function ScreenContainer({
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
       {isScrollable ? (
-        <ScrollView contentContainerStyle={[columnStyle, styles.scrollContent]}>
+        <ScrollView key={scrollKey} contentContainerStyle={[columnStyle, styles.scrollContent]}>
           {children}
         </ScrollView>
       ) : (

@@ -18,9 +18,11 @@ import { StrokeStatus } from './StrokeStatus';
 import { TraceCanvas } from './TraceCanvas';
 import { useWritingLayout } from './useWritingLayout';
 
-const MIN_CANVAS_SIZE = 180;
+const MIN_CANVAS_SIZE = 160;
 /** A finished canvas takes no input, so it yields its room to the revealed text. */
 const MIN_FINISHED_CANVAS_SIZE = 96;
+/** Fits the largest canvas. A taller window gets margins above and below. */
+const MAX_PORTRAIT_HEIGHT = 940;
 
 interface WritingPadProps {
   character: Character;
@@ -120,16 +122,22 @@ export function WritingPad({
 }
 
 const styles = StyleSheet.create({
-  portrait: { flex: 1, gap: spacing.xs, paddingBottom: spacing.md },
+  portrait: {
+    flex: 1,
+    maxHeight: MAX_PORTRAIT_HEIGHT,
+    marginVertical: 'auto',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   landscape: { flex: 1, flexDirection: 'row', gap: spacing.xxl, paddingBottom: spacing.md },
   compactLandscape: { gap: spacing.lg },
   panel: { width: '38%', minWidth: 340, justifyContent: 'center', gap: spacing.md },
-  compactPanel: { width: '50%', minWidth: 0, gap: 0 },
+  compactPanel: { width: '50%', minWidth: 0, gap: spacing.xs },
   prompt: { flexGrow: 0 },
   // Anchored at the bottom, so that a taller prompt takes the spare room and the canvas stays put.
-  writingArea: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  writingArea: { flexGrow: 1, justifyContent: 'flex-end' },
   canvasFrame: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center' },
   // Out of the layout flow, so that the frame's size never depends on the canvas's.
   canvas: { position: 'absolute' },
-  controls: { justifyContent: 'flex-end', minHeight: 56, marginTop: spacing.sm },
+  controls: { justifyContent: 'flex-end', minHeight: 56, marginTop: spacing.xs },
 });

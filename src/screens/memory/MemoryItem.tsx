@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CharacterReading } from '../../components/character/CharacterReading';
-import { SectionCard } from '../../components/ui/SectionCard';
 import { CompletedControls } from '../../components/writing/CompletedControls';
 import { useTraceSession } from '../../components/writing/useTraceSession';
 import { WritingPad } from '../../components/writing/WritingPad';
 import type { Character } from '../../domain/character';
-import { spacing } from '../../lib/tokens';
+import { MemoryPrompt } from './MemoryPrompt';
 
 interface MemoryItemProps {
   character: Character;
@@ -33,11 +30,7 @@ export function MemoryItem({ character, header, onNext }: MemoryItemProps): Reac
       dispatch={dispatch}
       guideStyle="light"
       header={header}
-      prompt={
-        <SectionCard style={styles.prompt}>
-          <CharacterReading character={character} />
-        </SectionCard>
-      }
+      prompt={<MemoryPrompt character={character} />}
       completedControls={
         <CompletedControls
           nextLabel="Next"
@@ -48,7 +41,3 @@ export function MemoryItem({ character, header, onNext }: MemoryItemProps): Reac
     />
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { paddingVertical: spacing.md },
-});

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlyphTile } from '../../components/character/GlyphTile';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Icon } from '../../components/ui/Icon';
+import { EmptyTile } from '../../components/ui/EmptyTile';
 import { PillButton } from '../../components/ui/PillButton';
-import { createThemedStyles } from '../../contexts/ThemeContext';
 import { MIN_ROUND_CHARACTER_COUNT } from '../../domain/round';
-import { radii, spacing } from '../../lib/tokens';
+import { spacing } from '../../lib/tokens';
 
 const TILE_SIZE = 72;
 const REMAINING_PHRASES = ['One more', 'Two more', 'Three characters'];
 
 /** The Recall tab while too few characters are traced for a round. */
 export function RecallLocked({ tracedIds }: { tracedIds: readonly string[] }): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const remainingCount = MIN_ROUND_CHARACTER_COUNT - tracedIds.length;
 
@@ -25,9 +23,7 @@ export function RecallLocked({ tracedIds }: { tracedIds: readonly string[] }): R
         <GlyphTile key={charId} charId={charId} size={TILE_SIZE} variant="accent" />
       ))}
       {Array.from({ length: remainingCount }, (_, tileIndex) => (
-        <View key={tileIndex} style={styles.emptyTile}>
-          <Icon name="pencil" size={24} />
-        </View>
+        <EmptyTile key={tileIndex} icon="pencil" style={styles.emptyTile} />
       ))}
     </View>
   );
@@ -47,16 +43,7 @@ export function RecallLocked({ tracedIds }: { tracedIds: readonly string[] }): R
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.md },
-  emptyTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    borderRadius: radii.tile,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.secondaryTextColor,
-  },
-}));
+  emptyTile: { width: TILE_SIZE, height: TILE_SIZE },
+});

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CharacterGridCard } from '../../components/CharacterGridCard';
+import { ForecastChart } from '../../components/ForecastChart';
 import { ActionCard } from '../../components/ui/ActionCard';
 import { ColumnPair } from '../../components/ui/ColumnPair';
 import { PageHeader } from '../../components/ui/PageHeader';
@@ -12,15 +14,16 @@ import { characters } from '../../data/catalog';
 import type { RecallRound } from '../../domain/learnerState';
 import { toLocalDate } from '../../domain/localDate';
 import { getFamiliarIds, selectMemoryCharacters } from '../../domain/memoryPractice';
-import { getDueIds, getReviewForecast } from '../../domain/reviews';
+import { getRecentIds } from '../../domain/progress';
+import { getDueIds } from '../../domain/reviews';
 import {
   findLastFinishedRound,
   findUnfinishedRound,
   getTracedIds,
   MIN_ROUND_CHARACTER_COUNT,
 } from '../../domain/round';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatLongDate } from '../../lib/formatDate';
-import { ForecastChart } from './ForecastChart';
 import { RecallLocked } from './RecallLocked';
 import { RoundCard } from './RoundCard';
 
@@ -35,7 +38,12 @@ export function RecallScreen(): ReactElement {
   const { random } = useServices();
   const state = useLearnerState();
   const today = useToday();
+  const { isTablet } = useResponsiveLayout();
+  const dueIds = getDueIds(state, characters, today);
   const tracedIds = getTracedIds(state, characters);
+  const rememberedIds = getRecentIds(state.progress).filter(
+    (charId) => state.progress[charId]?.stage === 'remembered',
+  );
 
   const memoryCard = getFamiliarIds(state, characters).length > 0 && (
     <ActionCard
@@ -63,16 +71,22 @@ export function RecallScreen(): ReactElement {
           start={
             <RoundCard
               unfinishedRound={findUnfinishedRound(state.rounds)}
-              dueCount={getDueIds(state, characters, today).length}
+              dueCount={dueIds.length}
             />
           }
           end={
             <>
               {memoryCard}
-              <ForecastChart days={getReviewForecast(state, characters, today)} />
+              <ForecastChart />
             </>
           }
         />
+      )}
+      {isTablet && dueIds.length > 0 && (
+        <CharacterGridCard title="Ready for review" charIds={dueIds} />
+      )}
+      {isTablet && rememberedIds.length > 0 && (
+        <CharacterGridCard title="Remembered" charIds={rememberedIds} />
       )}
     </ScreenContainer>
   );

@@ -8,10 +8,12 @@ import { SectionCard } from '../../components/ui/SectionCard';
 import type { RecallRound } from '../../domain/learnerState';
 import { getNextQuestionIndex } from '../../domain/round';
 import { useOpenRound } from '../../hooks/useOpenRound';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatReadyCount } from '../../lib/formatCount';
 import { spacing } from '../../lib/tokens';
 
-const TILE_SIZE = 72;
+const PHONE_TILE_SIZE = 72;
+const TABLET_TILE_SIZE = 96;
 
 interface RoundCardProps {
   unfinishedRound: RecallRound | undefined;
@@ -41,22 +43,23 @@ function getTexts({ unfinishedRound, dueCount }: RoundCardProps): {
 
 export function RoundCard(props: RoundCardProps): ReactElement {
   const openRound = useOpenRound();
+  const tileSize = useResponsiveLayout().isTablet ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
   const { title, message, buttonLabel } = getTexts(props);
 
   const illustration = (
     <View style={styles.tiles}>
       <View style={styles.firstTile}>
-        <GlyphTile charId="人" size={TILE_SIZE} />
+        <GlyphTile charId="人" size={tileSize} />
       </View>
-      <GlyphTile charId="入" size={TILE_SIZE} variant="accent" />
+      <GlyphTile charId="入" size={tileSize} variant="accent" />
       <View style={styles.lastTile}>
-        <GlyphTile charId="八" size={TILE_SIZE} />
+        <GlyphTile charId="八" size={tileSize} />
       </View>
     </View>
   );
 
   return (
-    <SectionCard>
+    <SectionCard style={styles.card}>
       <EmptyState illustration={illustration} title={title} message={message}>
         <PillButton label={buttonLabel} hasArrow onPress={openRound} />
       </EmptyState>
@@ -65,6 +68,7 @@ export function RoundCard(props: RoundCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   tiles: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   firstTile: { marginTop: spacing.sm, transform: [{ rotate: '-7deg' }] },
   lastTile: { marginTop: spacing.sm, transform: [{ rotate: '7deg' }] },

@@ -6,6 +6,7 @@ import { getOptionStatus, OptionCard } from '../../components/question/OptionCar
 import { QuestionLayout } from '../../components/question/QuestionLayout';
 import { SessionHeader } from '../../components/SessionHeader';
 import { AppText } from '../../components/ui/AppText';
+import { EmptyTile } from '../../components/ui/EmptyTile';
 import { PillButton } from '../../components/ui/PillButton';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { useLearnerStore } from '../../contexts/LearnerContext';
@@ -16,7 +17,7 @@ import { isAnswered } from '../../domain/round';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
 
-const PROMPT_HEIGHT_RATIO = 0.22;
+const PROMPT_HEIGHT_RATIO = 0.2;
 
 interface RoundQuestionProps {
   round: RecallRound;
@@ -33,9 +34,11 @@ export function RoundQuestion({
 }: RoundQuestionProps): ReactElement {
   const { dispatch } = useLearnerStore();
   const { accessibility } = useServices();
-  const { height } = useResponsiveLayout();
+  const { height, isTablet } = useResponsiveLayout();
   const { charId, chosen, assisted, becameRemembered, removedOption } = question;
   const answer = chosen === null ? null : { charId, chosenId: chosen, assisted, becameRemembered };
+  // On a phone the answered question shrinks, to leave room for its explanation.
+  const isCondensed = answer !== null && !isTablet;
   const target = { roundId: round.id, questionIndex };
 
   const requestHint = (): void => {
@@ -54,14 +57,14 @@ export function RoundQuestion({
   const prompt = (
     <SectionCard
       accessible
-      style={[styles.prompt, !answer && { minHeight: height * PROMPT_HEIGHT_RATIO }]}
+      style={[styles.prompt, !isCondensed && { minHeight: height * PROMPT_HEIGHT_RATIO }]}
     >
-      {!answer && (
+      {!isCondensed && (
         <AppText variant="note" color="secondaryTextColor" isCentered>
           Which character means
         </AppText>
       )}
-      <AppText testID="question-meaning" variant={answer ? 'subtitle' : 'display'} isCentered>
+      <AppText testID="question-meaning" variant={isCondensed ? 'subtitle' : 'display'} isCentered>
         {getCharacter(charId).meaning}
       </AppText>
     </SectionCard>
@@ -71,16 +74,18 @@ export function RoundQuestion({
     <View style={styles.options}>
       {question.options.map((optionId) => (
         <View key={optionId} style={styles.optionSlot}>
-          {optionId !== removedOption && (
+          {optionId === removedOption ? (
+            <EmptyTile style={styles.removedOption} />
+          ) : (
             <OptionCard
               label={optionId}
               status={getOptionStatus(optionId, charId, chosen)}
               onPress={() =>
                 dispatch({ type: 'answerRoundQuestion', ...target, chosenId: optionId })
               }
-              style={[styles.option, answer ? styles.answeredOption : styles.openOption]}
+              style={[styles.option, isCondensed ? styles.condensedOption : styles.fullOption]}
             >
-              <Glyph charId={optionId} size={answer ? 60 : '70%'} />
+              <Glyph charId={optionId} size={isCondensed ? 60 : '70%'} />
             </OptionCard>
           )}
         </View>
@@ -115,7 +120,8 @@ const styles = StyleSheet.create({
   prompt: { justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   options: { flexDirection: 'row', gap: spacing.md },
   optionSlot: { flex: 1 },
+  removedOption: { flex: 1 },
   option: { alignItems: 'center', justifyContent: 'center' },
-  openOption: { aspectRatio: 0.9 },
-  answeredOption: { height: 88 },
+  fullOption: { aspectRatio: 0.9 },
+  condensedOption: { height: 88 },
 });

@@ -19,7 +19,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { SummaryRow } from './SummaryRow';
 
 /** Below this window height, in points at 100% text, "Keep going" scrolls with the content. */
-const MIN_FULL_FOOTER_HEIGHT = 640;
+const MIN_FULL_FOOTER_HEIGHT = 540;
 
 export function LessonSummaryScreen({
   navigation,

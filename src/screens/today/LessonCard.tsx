@@ -2,15 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GridGlyph } from '../../components/character/GridGlyph';
 import { KeepGoingButton } from '../../components/KeepGoingButton';
 import { AppText } from '../../components/ui/AppText';
 import { PillButton } from '../../components/ui/PillButton';
 import { SectionCard } from '../../components/ui/SectionCard';
 import type { DailyLesson } from '../../domain/learnerState';
 import { getDailyItems, LESSON_SIZE } from '../../domain/lesson';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatLessonMix } from '../../lib/formatLesson';
 import { spacing } from '../../lib/tokens';
 import { LessonTiles } from './LessonTiles';
+
+const FEATURED_GLYPH_SIZE = 232;
 
 function getTitle(isFullSize: boolean, isDone: boolean): string {
   if (isFullSize) return isDone ? 'Your five are done' : 'Your daily five';
@@ -19,10 +23,12 @@ function getTitle(isFullSize: boolean, isDone: boolean): string {
 
 export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
   const navigation = useNavigation();
+  const { isTablet } = useResponsiveLayout();
   const items = getDailyItems(lesson);
   const nextItem = items.find(({ done }) => !done);
   const doneCount = items.filter(({ done }) => done).length;
   const doneExtraCount = lesson.items.filter(({ done }) => done).length - doneCount;
+  const featuredItem = nextItem ?? items.at(-1);
   const isStarted = doneCount > 0 || lesson.pendingChecks.length > 0;
 
   return (
@@ -51,6 +57,11 @@ export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
           )}
         </View>
       </View>
+      {isTablet && featuredItem && (
+        <View style={styles.featured}>
+          <GridGlyph charId={featuredItem.charId} size={FEATURED_GLYPH_SIZE} />
+        </View>
+      )}
       <LessonTiles items={items} nextCharId={nextItem?.charId} />
       {nextItem ? (
         <PillButton
@@ -71,5 +82,6 @@ export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  featured: { alignItems: 'center' },
   counter: { alignItems: 'flex-end' },
 });

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { ForecastChart } from '../../components/ForecastChart';
 import { ReviewPrompt } from '../../components/ReviewPrompt';
 import { ColumnPair } from '../../components/ui/ColumnPair';
 import { PageHeader } from '../../components/ui/PageHeader';
 import { ScreenContainer } from '../../components/ui/ScreenContainer';
 import { useLearnerSelector } from '../../contexts/LearnerContext';
 import { useToday } from '../../contexts/TodayContext';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatLongDate } from '../../lib/formatDate';
 import { EmptyLessonCard } from './EmptyLessonCard';
 import { LessonCard } from './LessonCard';
+import { RecentCharactersCard } from './RecentCharactersCard';
 import { StageCountsCard } from './StageCountsCard';
 import { WiderScopeCard } from './WiderScopeCard';
 
 export function TodayScreen(): ReactElement {
   const today = useToday();
+  const { isTablet } = useResponsiveLayout();
   const lesson = useLearnerSelector((state) => state.lesson);
 
   return (
@@ -32,9 +36,11 @@ export function TodayScreen(): ReactElement {
           <>
             <StageCountsCard />
             <ReviewPrompt />
+            {isTablet && <ForecastChart />}
           </>
         }
       />
+      {isTablet && <RecentCharactersCard />}
     </ScreenContainer>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph } from '../../components/character/Glyph';
-import { WritingGrid } from '../../components/character/WritingGrid';
+import { GridGlyph } from '../../components/character/GridGlyph';
 import type { Answer } from '../../components/question/answer';
 import { getOptionStatus } from '../../components/question/OptionCard';
 import { QuestionLayout } from '../../components/question/QuestionLayout';
@@ -19,6 +18,7 @@ import { MeaningOption } from './MeaningOption';
 
 const GLYPH_HEIGHT_RATIO = 0.26;
 const ANSWERED_GLYPH_SIZE = 104;
+const ANSWERED_TABLET_GLYPH_SIZE = 200;
 
 interface MeaningCheckProps {
   character: Character;
@@ -35,7 +35,7 @@ export function MeaningCheck({
   ...layoutProps
 }: MeaningCheckProps): ReactElement {
   const store = useLearnerStore();
-  const { height, isTextLarge } = useResponsiveLayout();
+  const { height, isTablet, isTextLarge } = useResponsiveLayout();
   const [isAssisted, setIsAssisted] = useState(check.assisted);
   const [answer, setAnswer] = useState<Answer | null>(null);
   const charId = character.id;
@@ -58,7 +58,7 @@ export function MeaningCheck({
   const options = check.options.map((optionId, optionIndex) => {
     const status = getOptionStatus(optionId, charId, answer?.chosenId ?? null);
     return (
-      status !== 'dismissed' && (
+      (isTablet || status !== 'dismissed') && (
         <MeaningOption
           key={optionId}
           optionIndex={optionIndex}
@@ -70,13 +70,6 @@ export function MeaningCheck({
     );
   });
 
-  const glyphSize = answer ? ANSWERED_GLYPH_SIZE : Math.round(height * GLYPH_HEIGHT_RATIO);
-  const glyph = (
-    <WritingGrid size={glyphSize} accessible role="img" aria-label={charId}>
-      <Glyph charId={charId} size={glyphSize} />
-    </WritingGrid>
-  );
-
   return (
     <QuestionLayout
       {...layoutProps}
@@ -84,14 +77,17 @@ export function MeaningCheck({
       prompt={
         answer ? (
           <View style={isTextLarge ? styles.prompt : styles.answeredPrompt}>
-            {glyph}
+            <GridGlyph
+              charId={charId}
+              size={isTablet ? ANSWERED_TABLET_GLYPH_SIZE : ANSWERED_GLYPH_SIZE}
+            />
             <View style={[styles.answeredOptions, !isTextLarge && styles.besideGlyph]}>
               {options}
             </View>
           </View>
         ) : (
           <View style={styles.prompt}>
-            {glyph}
+            <GridGlyph charId={charId} size={Math.round(height * GLYPH_HEIGHT_RATIO)} />
             <AppText role="heading" variant="subtitle" isCentered>
               What does it mean?
             </AppText>

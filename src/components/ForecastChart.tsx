@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/ui/AppText';
-import { SectionCard } from '../../components/ui/SectionCard';
-import { createThemedStyles } from '../../contexts/ThemeContext';
-import type { LocalDate } from '../../domain/learnerState';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
-import { formatDueCount, MAX_SHOWN_DUE_COUNT } from '../../lib/formatCount';
-import { formatShortWeekday } from '../../lib/formatDate';
-import { radii, spacing } from '../../lib/tokens';
+import { useLearnerState } from '../contexts/LearnerContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { useToday } from '../contexts/TodayContext';
+import { characters } from '../data/catalog';
+import { getReviewForecast } from '../domain/reviews';
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
+import { formatDueCount, MAX_SHOWN_DUE_COUNT } from '../lib/formatCount';
+import { formatShortWeekday } from '../lib/formatDate';
+import { radii, spacing } from '../lib/tokens';
+import { AppText } from './ui/AppText';
+import { SectionCard } from './ui/SectionCard';
 
 const MIN_BAR_LENGTH = 4;
 const MAX_BAR_LENGTH = 84;
@@ -16,15 +19,11 @@ const MAX_BAR_LENGTH = 84;
 /** Counts from this one up share a label, so their bars are equal too. */
 const MAX_CHARTED_COUNT = MAX_SHOWN_DUE_COUNT + 1;
 
-interface ForecastChartProps {
-  /** Today first. */
-  days: readonly { date: LocalDate; dueCount: number }[];
-}
-
 /** One bar for each day. With large text the bars lie on their side, one day to a row. */
-export function ForecastChart({ days }: ForecastChartProps): ReactElement {
+export function ForecastChart(): ReactElement {
   const styles = useStyles();
   const { isTextLarge, fontScale } = useResponsiveLayout();
+  const days = getReviewForecast(useLearnerState(), characters, useToday());
   const chartedCounts = days.map(({ dueCount }) => Math.min(dueCount, MAX_CHARTED_COUNT));
   const maxCount = Math.max(1, ...chartedCounts);
 
@@ -37,7 +36,7 @@ export function ForecastChart({ days }: ForecastChartProps): ReactElement {
   const description = bars.map(({ label, countText }) => `${label}: ${countText}`).join(', ');
 
   return (
-    <SectionCard title="Coming up">
+    <SectionCard title="Coming up" style={styles.card}>
       <View
         accessible
         role="img"
@@ -65,6 +64,7 @@ export function ForecastChart({ days }: ForecastChartProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
   columns: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.xs },
   rows: { gap: spacing.sm },

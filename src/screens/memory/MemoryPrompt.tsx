@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CharacterReading } from '../../components/character/CharacterReading';
+import { SpeakerButton } from '../../components/character/SpeakerButton';
+import { AppText } from '../../components/ui/AppText';
+import { SectionCard } from '../../components/ui/SectionCard';
+import { useWritingLayout } from '../../components/writing/useWritingLayout';
+import type { Character } from '../../domain/character';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
+import { spacing } from '../../lib/tokens';
+
+export function MemoryPrompt({ character }: { character: Character }): ReactElement {
+  const { isCompact } = useWritingLayout();
+  const { isTextLarge } = useResponsiveLayout();
+
+  if (isCompact && isTextLarge) {
+    return (
+      <SectionCard style={styles.singleRow}>
+        <AppText variant="noteStrong" style={styles.text}>
+          {character.pinyin} · {character.meaning}
+        </AppText>
+        <SpeakerButton speechText={character.speechText} />
+      </SectionCard>
+    );
+  }
+
+  return (
+    <SectionCard>
+      {!isCompact && (
+        <AppText variant="note" color="secondaryTextColor">
+          Write the character for
+        </AppText>
+      )}
+      <CharacterReading character={character} />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  singleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  text: { flex: 1 },
+});
