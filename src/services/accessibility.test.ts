@@ -4,7 +4,10 @@ import { createDeviceAccessibility } from './accessibility';
 
 async function createLoadedAccessibility() {
   const accessibility = createDeviceAccessibility();
-  await new Promise(setImmediate);
+  await Promise.all([
+    AccessibilityInfo.isReduceMotionEnabled(),
+    AccessibilityInfo.isScreenReaderEnabled(),
+  ]);
   return accessibility;
 }
 
