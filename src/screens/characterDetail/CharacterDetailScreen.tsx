@@ -46,14 +46,10 @@ export function CharacterDetailScreen({
       }
     >
       <ColumnPair
-        start={
-          <>
-            <CharacterCard character={character} maskReason={maskReason} />
-            <StrokeOrderCard character={character} />
-          </>
-        }
+        start={<CharacterCard character={character} maskReason={maskReason} />}
         end={
           <>
+            <StrokeOrderCard character={character} />
             <ProgressRows progress={progress} />
             {maskReason === null && comparisons.length > 0 && (
               <SectionCard title="Easy to mix up">

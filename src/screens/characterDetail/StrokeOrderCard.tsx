@@ -7,9 +7,8 @@ import { SectionCard } from '../../components/ui/SectionCard';
 import { createThemedStyles, useColors } from '../../contexts/ThemeContext';
 import type { Character } from '../../domain/character';
 import { describeStrokeDirection } from '../../domain/stroke/strokeDirection';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { radii, spacing } from '../../lib/tokens';
-
-const FRAME_SIZE = 56;
 
 /** In dataset units. */
 const START_DOT = { radius: 40, borderWidth: 24 };
@@ -22,6 +21,7 @@ export const StrokeOrderCard = memo(function StrokeOrderCard({
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { hasTwoColumns, isTextLarge } = useResponsiveLayout();
   return (
     <SectionCard title="Stroke order">
       <View style={styles.frames}>
@@ -31,7 +31,7 @@ export const StrokeOrderCard = memo(function StrokeOrderCard({
             accessible
             role="img"
             aria-label={`Stroke ${strokeIndex + 1} of ${strokes.length}, ${describeStrokeDirection(median)}`}
-            style={styles.frame}
+            style={[styles.frame, (hasTwoColumns || isTextLarge) && styles.largeFrame]}
           >
             <View style={styles.artwork}>
               <DatasetSvg>
@@ -58,11 +58,12 @@ export const StrokeOrderCard = memo(function StrokeOrderCard({
 const useStyles = createThemedStyles((colors) => ({
   frames: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   frame: {
-    width: FRAME_SIZE,
-    height: FRAME_SIZE,
+    width: 56,
+    aspectRatio: 1,
     padding: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.insetColor,
   },
+  largeFrame: { width: 78 },
   artwork: { flex: 1 },
 }));

@@ -9,7 +9,7 @@ import { formatCount } from '../../lib/formatCount';
 import { MASK_LABELS } from '../../lib/labels';
 
 /** In points at 100% text. A row that cannot give the lines this width wraps. */
-const MIN_WIDTH = 84;
+const MIN_WIDTH = 76;
 
 export interface CharacterSummaryProps {
   charId: string;

@@ -19,10 +19,13 @@ import { formatCount } from '../../lib/formatCount';
 import { spacing } from '../../lib/tokens';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EditOrderRow } from './EditOrderRow';
-import { LIST_WINDOW_SIZE } from './LibraryList';
+import { useDragWindow } from './useDragWindow';
 
 const TITLE = 'Edit order';
 const SHIFT_DURATION_MS = 200;
+
+/** A fraction of the list's height. Auto-scroll starts only after some movement inside it. */
+const AUTOSCROLL_THRESHOLD = 0.2;
 
 /** Replaces the list's scaling and fading of the dragged row, which marks itself with a border. */
 const CELL_ANIMATIONS = { opacity: 1, transform: [] };
@@ -33,6 +36,7 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
   const { isReduceMotionEnabled } = useAccessibilitySettings();
   const { isTextLarge } = useResponsiveLayout();
   const { progress, lesson, studySet, settings } = useLearnerState();
+  const { windowSize, onDragStart, onIndexChange, resetWindowSize } = useDragWindow();
   const [moveMessage, setMoveMessage] = useState<string | null>(null);
   const included = useMemo(
     () => getIncludedCharacters(studySet, settings.level, characters),
@@ -68,6 +72,7 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
   return (
     <ScreenContainer isScrollable={false} header={<BackHeader title={TITLE} subtitle={subtitle} />}>
       <ReorderableList
+        testID="order-list"
         data={included}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { id }, index }) => (
@@ -80,15 +85,20 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
             onMove={moveCharacter}
           />
         )}
-        onReorder={({ from, to }) => moveCharacter(included[from]!.id, to)}
+        onDragStart={onDragStart}
+        onIndexChange={onIndexChange}
+        onReorder={({ from, to }) => {
+          moveCharacter(included[from]!.id, to);
+          resetWindowSize();
+        }}
         shouldUpdateActiveItem
+        autoscrollThreshold={AUTOSCROLL_THRESHOLD}
         cellAnimations={CELL_ANIMATIONS}
         animationDuration={isReduceMotionEnabled ? 0 : SHIFT_DURATION_MS}
-        windowSize={LIST_WINDOW_SIZE}
+        windowSize={windowSize}
         ListHeaderComponent={
           <AppText variant="note" color="secondaryTextColor" style={styles.instructions}>
-            Lessons take new characters from the top. Drag a handle, or tap an arrow to move to the
-            top.
+            Lessons take new characters from the top. Drag one, or tap its arrow to put it first.
           </AppText>
         }
         style={styles.list}

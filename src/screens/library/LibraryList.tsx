@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { getBadgeStatus } from '../../components/ui/StageBadge';
 import { useLearnerSelector } from '../../contexts/LearnerContext';
@@ -42,7 +42,10 @@ export function LibraryList({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const openCharacter = useCallback(
-    (charId: string) => navigation.navigate('CharacterDetail', { charId }),
+    (charId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('CharacterDetail', { charId });
+    },
     [navigation],
   );
 

@@ -9,6 +9,7 @@ import { PillButton } from '../../components/ui/PillButton';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { useLearnerStore } from '../../contexts/LearnerContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
 import { InfoItem } from './InfoItem';
 
@@ -17,6 +18,9 @@ export function ResetSection(): ReactElement {
   const { accessibility } = useServices();
   const { dispatch } = useLearnerStore();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { isLandscape, isTextLarge } = useResponsiveLayout();
+  const hasButtonRow = isLandscape && !isTextLarge;
+  const buttonStyle = hasButtonRow && styles.rowButton;
   const closeDialog = (): void => setIsConfirming(false);
 
   function resetProgress(): void {
@@ -48,9 +52,14 @@ export function ResetSection(): ReactElement {
           title="What stays"
           text="Your settings, your reminder, and your study set with its order."
         />
-        <DoubleTapGuard style={styles.buttons}>
-          <PillButton variant="destructive" label="Erase my progress" onPress={resetProgress} />
-          <PillButton variant="outline" label="Cancel" onPress={closeDialog} />
+        <DoubleTapGuard style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
+          <PillButton
+            variant="destructive"
+            label="Erase my progress"
+            onPress={resetProgress}
+            style={buttonStyle}
+          />
+          <PillButton variant="outline" label="Cancel" onPress={closeDialog} style={buttonStyle} />
         </DoubleTapGuard>
       </Dialog>
     </View>
@@ -59,4 +68,6 @@ export function ResetSection(): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.sm, paddingTop: spacing.sm },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
 });
