@@ -150,7 +150,7 @@ test('leaves the next question untouched after a double tap on Next', async ({ p
 
   await page.getByRole('button', { name: 'Next' }).dblclick();
 
-  await expect(page.getByText('Question 2 of 5')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Question 2 of 5' })).toBeVisible();
   await expect(page.getByRole('button', { name: await getQuestionCharId(page) })).toBeEnabled();
   await expect(page.getByRole('button', { name: 'Hint: remove one' })).toBeEnabled();
 });
