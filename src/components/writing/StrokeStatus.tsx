@@ -26,7 +26,7 @@ export function StrokeStatus({ session, guideStyle, variant }: StrokeStatusProps
     : 'secondaryTextColor';
 
   const lineCount = isTextLarge ? 3 : 2;
-  const height = lineCount * textVariants[variant].lineHeight * fontScale;
+  const minHeight = lineCount * Math.ceil(textVariants[variant].lineHeight * fontScale);
 
   if (variant === 'heading') {
     return (
@@ -34,7 +34,7 @@ export function StrokeStatus({ session, guideStyle, variant }: StrokeStatusProps
         <AppText variant="title" color={progressColor}>
           {progress}
         </AppText>
-        <AppText color={adviceColor} style={{ minHeight: height }}>
+        <AppText color={adviceColor} style={{ minHeight }}>
           {advice}
         </AppText>
       </View>
@@ -42,13 +42,14 @@ export function StrokeStatus({ session, guideStyle, variant }: StrokeStatusProps
   }
 
   return (
-    <View style={[styles.paragraph, { height }]}>
+    <View style={[styles.paragraph, { minHeight }]}>
       <AppText
         variant={variant}
         color={adviceColor}
         isCentered
         numberOfLines={lineCount}
         adjustsFontSizeToFit
+        minimumFontScale={0.7}
       >
         <AppText variant={`${variant}Strong`} color={progressColor}>
           {progress}
