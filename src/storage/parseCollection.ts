@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   INITIAL_LEARNER_STATE,
@@ -28,14 +28,11 @@ export interface ParseContext {
   reportDamage(): void;
 }
 
-/** Compiling a schema speeds up each record, but costs more than it saves on a short array. */
-const MIN_COMPILED_RECORD_COUNT = 50;
-
 const arraySchema = z.custom<unknown[]>(Array.isArray);
 const objectSchema = z.record(z.string(), z.unknown());
 
 function parseOrDefault<Value>(
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
   data: unknown,
   defaultValue: Value,
   context: ParseContext,
@@ -48,14 +45,12 @@ function parseOrDefault<Value>(
 
 /** Returns the valid records of an array. */
 function parseRecords<Value>(
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
   data: unknown,
   context: ParseContext,
 ): Value[] {
-  const records = parseOrDefault(arraySchema, data, [], context);
-  const recordSchema = records.length < MIN_COMPILED_RECORD_COUNT ? schema : z.compile(schema);
-  return records
-    .map((record) => parseOrDefault<Value | null>(recordSchema, record, null, context))
+  return parseOrDefault(arraySchema, data, [], context)
+    .map((record) => parseOrDefault<Value | null>(schema, record, null, context))
     .filter((record) => record !== null);
 }
 
@@ -79,10 +74,8 @@ function parseLesson(data: unknown, context: ParseContext): DailyLesson | null {
   const storedItems = parseOrDefault<unknown[] | null>(arraySchema, fields.items, null, context);
   if (date === null || storedItems === null) return null;
 
-  const itemSchema = lessonItemSchema.check(z.refine(({ charId }) => context.isKnownId(charId)));
-  const checkSchema = pendingCheckSchema.check(
-    z.refine(({ options }) => options.every(context.isKnownId)),
-  );
+  const itemSchema = lessonItemSchema.refine(({ charId }) => context.isKnownId(charId));
+  const checkSchema = pendingCheckSchema.refine(({ options }) => options.every(context.isKnownId));
   // The two parts are parsed separately, so that extraCount stays true when an item is discarded.
   const dailyCount =
     storedItems.length - parseOrDefault(countSchema, fields.extraCount, 0, context);
@@ -102,7 +95,7 @@ function parseRounds(data: unknown, context: ParseContext): RecallRound[] {
       ({ options, chosen }) =>
         options.every(context.isKnownId) && (!chosen || context.isKnownId(chosen)),
     );
-  const schema = roundSchema.check(z.refine((round) => round.finished || hasKnownIds(round)));
+  const schema = roundSchema.refine((round) => round.finished || hasKnownIds(round));
   return parseRecords(schema, data, context);
 }
 

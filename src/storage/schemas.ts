@@ -1,6 +1,7 @@
-import * as z from 'zod/mini';
+// Metro does not tree-shake, and every zod 4 entry point bundles all locales: 440 KB more bytecode.
+import { z } from 'zod/v3';
 
-import { CHARACTER_THEMES, LEVELS } from '../domain/character';
+import { CHARACTER_THEMES, type Level, LEVELS } from '../domain/character';
 import {
   GUIDE_STYLES,
   STAGES,
@@ -16,18 +17,19 @@ import {
 
 const OPTION_COUNT = 3;
 
-export const localDateSchema = z.iso.date();
-export const countSchema = z.int().check(z.nonnegative());
-const timestampSchema = z.iso.datetime({ offset: true });
-const optionsSchema = z.array(z.string()).check(z.length(OPTION_COUNT));
+const integerSchema = z.number().int().safe();
+export const localDateSchema = z.string().date();
+export const countSchema = integerSchema.nonnegative();
+const timestampSchema = z.string().datetime({ offset: true });
+const optionsSchema = z.array(z.string()).length(OPTION_COUNT);
 
 function hasCorrectOption({ charId, options }: Pick<PendingCheck, 'charId' | 'options'>): boolean {
   return options.includes(charId);
 }
 
-export const envelopeSchema = z.object({ version: z.int().check(z.positive()), data: z.unknown() });
+export const envelopeSchema = z.object({ version: integerSchema.positive(), data: z.unknown() });
 
-export const progressSchema: z.ZodMiniType<CharacterProgress> = z.object({
+export const progressSchema: z.ZodType<CharacterProgress> = z.object({
   charId: z.string(),
   stage: z.enum(STAGES),
   traced: z.boolean(),
@@ -39,23 +41,23 @@ export const progressSchema: z.ZodMiniType<CharacterProgress> = z.object({
   lastMissedDate: z.nullable(localDateSchema),
 });
 
-export const studySetEntrySchema: z.ZodMiniType<StudySetEntry> = z.object({
+export const studySetEntrySchema: z.ZodType<StudySetEntry> = z.object({
   charId: z.string(),
   included: z.boolean(),
-  userOrder: z.int(),
+  userOrder: integerSchema,
 });
 
-export const lessonItemSchema: z.ZodMiniType<LessonItem> = z.object({
+export const lessonItemSchema: z.ZodType<LessonItem> = z.object({
   charId: z.string(),
   kind: z.enum(['new', 'review']),
   done: z.boolean(),
 });
 
-export const pendingCheckSchema: z.ZodMiniType<PendingCheck> = z
+export const pendingCheckSchema: z.ZodType<PendingCheck> = z
   .object({ charId: z.string(), options: optionsSchema, assisted: z.boolean() })
-  .check(z.refine(hasCorrectOption));
+  .refine(hasCorrectOption);
 
-export const attemptSchema: z.ZodMiniType<Attempt> = z.object({
+export const attemptSchema: z.ZodType<Attempt> = z.object({
   id: countSchema,
   charId: z.string(),
   at: timestampSchema,
@@ -64,7 +66,7 @@ export const attemptSchema: z.ZodMiniType<Attempt> = z.object({
   assisted: z.boolean(),
 });
 
-const questionSchema: z.ZodMiniType<RecallQuestion> = z
+const questionSchema: z.ZodType<RecallQuestion> = z
   .object({
     charId: z.string(),
     options: optionsSchema,
@@ -74,9 +76,9 @@ const questionSchema: z.ZodMiniType<RecallQuestion> = z
     removedOption: z.nullable(z.string()),
     becameRemembered: z.boolean(),
   })
-  .check(z.refine(hasCorrectOption));
+  .refine(hasCorrectOption);
 
-export const roundSchema: z.ZodMiniType<RecallRound> = z
+export const roundSchema: z.ZodType<RecallRound> = z
   .object({
     id: countSchema,
     startedAt: timestampSchema,
@@ -84,14 +86,14 @@ export const roundSchema: z.ZodMiniType<RecallRound> = z
     finished: z.boolean(),
   })
   // An unfinished round without an open question could never finish, and would block new rounds.
-  .check(z.refine((round) => round.finished || round.questions.some(({ chosen }) => !chosen)));
+  .refine((round) => round.finished || round.questions.some(({ chosen }) => !chosen));
 
 /** Settings are validated field by field, so that one invalid field leaves the others. */
-export const settingsFieldSchemas: { [Field in keyof Settings]: z.ZodMiniType<Settings[Field]> } = {
-  level: z.literal(LEVELS),
+export const settingsFieldSchemas: { [Field in keyof Settings]: z.ZodType<Settings[Field]> } = {
+  level: z.custom<Level>((value) => LEVELS.some((level) => level === value)),
   focus: z.enum(['all', ...CHARACTER_THEMES]),
   guideStyle: z.enum(GUIDE_STYLES),
   reminderOn: z.boolean(),
-  reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   onboarded: z.boolean(),
 };
