@@ -9,6 +9,7 @@ import { openScene, SCENES } from '../dev/automation/scenes';
 import { type Viewport, VIEWPORTS } from '../dev/automation/viewports';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
+const THEME_CHANGE_DURATION_MS = 400;
 
 /** Returns the entries of `record` whose keys match `pattern`. */
 function selectEntries<Value>(record: Record<string, Value>, pattern = ''): [string, Value][] {
@@ -32,7 +33,7 @@ async function captureViewport(
     });
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+      await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
       const fileName = `${sceneName}-${colorScheme}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, viewportName, fileName) });
     }

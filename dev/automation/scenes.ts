@@ -112,6 +112,7 @@ export const SCENES: Record<string, Scene> = {
   librarySearch: createScene('scenario=inProgress', openLibrary, createSearchStep('shi')),
   libraryNoResults: createScene('scenario=inProgress', openLibrary, createSearchStep('zzzz')),
   editOrder: createScene('scenario=inProgress', openLibrary, createPressStep('Edit order')),
+  editOrderEmpty: createScene('scenario=allExcluded', openLibrary, createPressStep('Edit order')),
   characterDetail: createScene(
     'scenario=inProgress',
     openLibrary,
@@ -138,6 +139,7 @@ export const SCENES: Record<string, Scene> = {
     openSettings,
     enableReminder,
   ),
+  reminderFailed: createScene('scenario=inProgress&reminder=fails', openSettings, enableReminder),
   resetConfirmation: createScene(
     'scenario=inProgress',
     openSettings,

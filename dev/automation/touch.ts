@@ -19,7 +19,7 @@ export async function toTouchPoints(page: Page, points: Polyline): Promise<Touch
 }
 
 /** Drags one finger through `touchPoints`, as trusted input from the browser process. */
-export async function dragFinger(page: Page, touchPoints: readonly TouchPoint[]): Promise<void> {
+async function dragFinger(page: Page, touchPoints: readonly TouchPoint[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const [pointIndex, touchPoint] of touchPoints.entries()) {
     const type = pointIndex === 0 ? 'touchStart' : 'touchMove';

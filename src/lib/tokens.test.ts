@@ -36,6 +36,8 @@ const GRAPHIC_PAIRS: ColorPair[] = [
   ['highlightedStrokeColor', 'canvasColor'],
   ['highlightedStrokeColor', 'insetColor'],
   ['chartBarColor', 'cardColor'],
+  ['switchOnColor', 'cardColor'],
+  ['switchThumbColor', 'switchOffColor'],
 ];
 
 describe.each([

@@ -36,18 +36,29 @@ export function ScreenContainer({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const columnStyle = [styles.column, isWide && hasTwoColumns && styles.wideColumn];
 
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  // Without a footer, content scrolls under the home indicator and comes to rest above it.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
+
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset - scrollInset,
   };
 
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
       {isScrollable ? (
-        <ScrollView key={scrollKey} contentContainerStyle={[columnStyle, styles.scrollContent]}>
+        <ScrollView
+          key={scrollKey}
+          contentContainerStyle={[
+            columnStyle,
+            styles.scrollContent,
+            { paddingBottom: scrollInset + spacing.lg },
+          ]}
+        >
           {children}
         </ScrollView>
       ) : (
@@ -69,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: GUTTER,
   },
   wideColumn: { maxWidth: sizes.maxTwoColumnWidth + 2 * GUTTER },
-  scrollContent: { flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1, gap: spacing.lg },
   fixedContent: { flex: 1 },
   footer: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));
