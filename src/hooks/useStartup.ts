@@ -8,7 +8,7 @@ import { fontFamilies } from '../lib/tokens';
 import type { Services } from '../services/services';
 import { type LearnerStore, openLearnerStore } from '../storage/learnerStore';
 
-// This must run at import, before the first render would hide the splash screen.
+// This must run outside a component, before the first commit would hide the splash screen.
 void SplashScreen.preventAutoHideAsync();
 
 const FONT_SOURCES = {

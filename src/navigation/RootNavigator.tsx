@@ -39,6 +39,7 @@ function createNavigationTheme(colors: ThemeColors): Theme {
   };
 }
 
+/** With Metro's `inlineRequires`, `getComponent` evaluates a screen's modules when it first opens. */
 export function RootNavigator(): ReactElement {
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
@@ -67,16 +68,16 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={MainTabs} />
         {/* iOS would take a left-to-right stroke for its swipe back. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen name="Trace" component={TraceScreen} />
-          <Stack.Screen name="WriteFromMemory" component={WriteFromMemoryScreen} />
+          <Stack.Screen name="Trace" getComponent={() => TraceScreen} />
+          <Stack.Screen name="WriteFromMemory" getComponent={() => WriteFromMemoryScreen} />
         </Stack.Group>
-        <Stack.Screen name="LessonSummary" component={LessonSummaryScreen} />
-        <Stack.Screen name="RecallRound" component={RecallRoundScreen} />
-        <Stack.Screen name="CharacterDetail" component={CharacterDetailScreen} />
-        <Stack.Screen name="EditOrder" component={EditOrderScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-        <Stack.Screen name="License" component={LicenseScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="LessonSummary" getComponent={() => LessonSummaryScreen} />
+        <Stack.Screen name="RecallRound" getComponent={() => RecallRoundScreen} />
+        <Stack.Screen name="CharacterDetail" getComponent={() => CharacterDetailScreen} />
+        <Stack.Screen name="EditOrder" getComponent={() => EditOrderScreen} />
+        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        <Stack.Screen name="License" getComponent={() => LicenseScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
