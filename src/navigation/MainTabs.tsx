@@ -13,6 +13,7 @@ import { RecallScreen } from '../screens/recall/RecallScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -40,6 +41,7 @@ export function MainTabs(): ReactElement {
 
   return (
     <Tabs.Navigator
+      screenLayout={(layoutProps) => <TabStoreProvider {...layoutProps} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
@@ -63,9 +65,9 @@ export function MainTabs(): ReactElement {
       })}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Library" component={LibraryScreen} />
-      <Tabs.Screen name="Recall" component={RecallScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Tabs.Screen name="Recall" getComponent={() => RecallScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }
