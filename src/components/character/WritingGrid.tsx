@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -12,23 +12,30 @@ export function WritingGrid({
   ...viewProps
 }: Omit<ViewProps, 'style'> & { size: number }): ReactElement {
   const styles = useStyles();
-  const { gridLineColor } = useColors();
-  const center = size / 2;
   return (
     <View style={[styles.grid, { width: size, height: size }]} {...viewProps}>
-      <View aria-hidden style={styles.lines}>
-        <Svg width={size} height={size}>
-          <G stroke={gridLineColor} strokeDasharray="4 5" fill="none">
-            <Path d={`M${center} 0V${size}M0 ${center}H${size}`} />
-            <Path d={`M0 0L${size} ${size}M${size} 0L0 ${size}`} strokeOpacity={0.5} />
-          </G>
-        </Svg>
-      </View>
+      <GridLines size={size} />
       <View style={styles.border} />
       {children}
     </View>
   );
 }
+
+const GridLines = memo(function GridLines({ size }: { size: number }): ReactElement {
+  const styles = useStyles();
+  const { gridLineColor } = useColors();
+  const center = size / 2;
+  return (
+    <View aria-hidden style={styles.lines}>
+      <Svg width={size} height={size}>
+        <G stroke={gridLineColor} strokeDasharray="4 5" fill="none">
+          <Path d={`M${center} 0V${size}M0 ${center}H${size}`} />
+          <Path d={`M0 0L${size} ${size}M${size} 0L0 ${size}`} strokeOpacity={0.5} />
+        </G>
+      </Svg>
+    </View>
+  );
+});
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { borderRadius: radii.card, backgroundColor: colors.canvasColor },

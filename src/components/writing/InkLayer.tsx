@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAnimatedProps } from 'react-native-reanimated';
 import { G } from 'react-native-svg';
 
@@ -13,9 +13,12 @@ const INK_WIDTH = 40;
 const EMPTY_PATH = 'M0 0';
 
 /** The live ink has an SVG of its own, so that a frame of drawing repaints nothing else. */
-export function InkLayer({ ink }: { ink: Ink }): ReactElement {
+export const InkLayer = memo(function InkLayer({
+  contacts,
+  liftedPath,
+  liftedOpacity,
+}: Ink): ReactElement {
   const colors = useColors();
-  const { contacts, liftedPath, liftedOpacity } = ink;
 
   const liveProps = useAnimatedProps(() => {
     const contact = findDrawingContact(contacts.get());
@@ -40,4 +43,4 @@ export function InkLayer({ ink }: { ink: Ink }): ReactElement {
       </G>
     </DatasetSvg>
   );
-}
+});

@@ -1,7 +1,7 @@
-import type { Dispatch, ReactElement } from 'react';
+import { type Dispatch, memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isTraceComplete, type TraceAction, type TraceSession } from '../../domain/traceSession';
+import type { TraceAction } from '../../domain/traceSession';
 import { useAccessibilitySettings } from '../../hooks/useAccessibilitySettings';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
@@ -9,15 +9,19 @@ import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { PillButton } from '../ui/PillButton';
 
 interface StrokeControlsProps {
-  session: TraceSession;
+  isStarted: boolean;
+  isComplete: boolean;
   dispatch: Dispatch<TraceAction>;
 }
 
-export function StrokeControls({ session, dispatch }: StrokeControlsProps): ReactElement {
+export const StrokeControls = memo(function StrokeControls({
+  isStarted,
+  isComplete,
+  dispatch,
+}: StrokeControlsProps): ReactElement {
   const { isScreenReaderEnabled } = useAccessibilitySettings();
   const { isTextLarge } = useResponsiveLayout();
-  const isComplete = isTraceComplete(session);
-  const canRewind = session.acceptedStrokes.length > 0 && !isComplete;
+  const canRewind = isStarted && !isComplete;
   const buttonProps = {
     variant: 'outline',
     isSmall: true,
@@ -60,7 +64,7 @@ export function StrokeControls({ session, dispatch }: StrokeControlsProps): Reac
       />
     </DoubleTapGuard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },

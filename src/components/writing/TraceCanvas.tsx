@@ -52,7 +52,7 @@ export function TraceCanvas({
             guideStyle={guideStyle}
             canvasSize={size}
           />
-          <InkLayer ink={ink} />
+          <InkLayer {...ink} />
         </WritingGrid>
       </View>
     </GestureDetector>

@@ -87,7 +87,11 @@ export function WritingPad({
   const controls = (
     <View style={styles.controls}>
       {(isComplete && completedControls) || (
-        <StrokeControls session={session} dispatch={dispatch} />
+        <StrokeControls
+          isStarted={session.acceptedStrokes.length > 0}
+          isComplete={isComplete}
+          dispatch={dispatch}
+        />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CharacterNotes } from '../../components/character/CharacterNotes';
@@ -28,7 +28,7 @@ interface DetailsCardProps {
 }
 
 /** Where there is room, the masked card is as tall as the revealed one, so the canvas stays put. */
-export function DetailsCard(props: DetailsCardProps): ReactElement {
+export const DetailsCard = memo(function DetailsCard(props: DetailsCardProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useResponsiveLayout();
   const { isCompact } = useWritingLayout();
@@ -40,7 +40,7 @@ export function DetailsCard(props: DetailsCardProps): ReactElement {
       {props.isRevealed ? <RevealedDetails {...props} /> : <MaskedDetails {...props} />}
     </SectionCard>
   );
-}
+});
 
 function RevealedDetails({ character }: DetailsCardProps): ReactElement {
   const styles = useStyles();
