@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FOCUS_OPTIONS } from '../../components/StudyChoiceRows';
@@ -26,45 +26,62 @@ export function LibraryControls({
   onChange,
   isCollapsed,
 }: LibraryControlsProps): ReactElement {
-  const navigation = useNavigation();
-  const excludedCount = useLearnerSelector((state) => getExcludedIds(state.studySet).size);
   return (
     <View style={styles.controls}>
-      {!isCollapsed && (
-        <PageHeader
-          title="Library"
-          overline={`${characters.length - excludedCount} of ${characters.length} in your study set`}
-          action={
-            <Touchable onPress={() => navigation.navigate('EditOrder')} style={styles.editButton}>
-              <AppText variant="bodyStrong" color="accentTextColor">
-                Edit order
-              </AppText>
-            </Touchable>
-          }
-        />
-      )}
+      {!isCollapsed && <LibraryHeader />}
       <View style={styles.search}>
         <SearchField query={filter.query} onChange={(query) => onChange({ query })} />
       </View>
       {!isCollapsed && (
-        <>
-          <ChipGroup
-            label="Filter by stage"
-            options={STAGE_OPTIONS}
-            value={filter.stage}
-            onChange={(stage) => onChange({ stage })}
-          />
-          <ChipGroup
-            label="Filter by focus"
-            options={FOCUS_OPTIONS}
-            value={filter.focus}
-            onChange={(focus) => onChange({ focus })}
-          />
-        </>
+        <FilterChips stage={filter.stage} focus={filter.focus} onChange={onChange} />
       )}
     </View>
   );
 }
+
+const LibraryHeader = memo(function LibraryHeader(): ReactElement {
+  const navigation = useNavigation();
+  const excludedCount = useLearnerSelector((state) => getExcludedIds(state.studySet).size);
+  return (
+    <PageHeader
+      title="Library"
+      overline={`${characters.length - excludedCount} of ${characters.length} in your study set`}
+      action={
+        <Touchable onPress={() => navigation.navigate('EditOrder')} style={styles.editButton}>
+          <AppText variant="bodyStrong" color="accentTextColor">
+            Edit order
+          </AppText>
+        </Touchable>
+      }
+    />
+  );
+});
+
+type FilterChipsProps = Pick<LibraryFilter, 'stage' | 'focus'> &
+  Pick<LibraryControlsProps, 'onChange'>;
+
+const FilterChips = memo(function FilterChips({
+  stage,
+  focus,
+  onChange,
+}: FilterChipsProps): ReactElement {
+  return (
+    <>
+      <ChipGroup
+        label="Filter by stage"
+        options={STAGE_OPTIONS}
+        value={stage}
+        onChange={(value) => onChange({ stage: value })}
+      />
+      <ChipGroup
+        label="Filter by focus"
+        options={FOCUS_OPTIONS}
+        value={focus}
+        onChange={(value) => onChange({ focus: value })}
+      />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   controls: { paddingBottom: spacing.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, Keyboard, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { getBadgeStatus } from '../../components/ui/StageBadge';
@@ -12,23 +12,24 @@ import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
 import type { LibraryFilter } from './libraryFilter';
 import { LibraryRow } from './LibraryRow';
+import { NoResults } from './NoResults';
 
 /** In list heights. FlatList's default of 21 would mount half of the catalogue. */
-export const LIST_WINDOW_SIZE = 7;
+export const LIST_WINDOW_SIZE = 5;
 
 interface LibraryListProps {
   results: readonly Character[];
   /** The filter that gave `results`. The list returns to its top when this changes. */
   filter: LibraryFilter;
+  onFilterChange: (changes: Partial<LibraryFilter>) => void;
   header: ReactElement | null;
-  emptyState: ReactElement;
 }
 
-export function LibraryList({
+export const LibraryList = memo(function LibraryList({
   results,
   filter,
+  onFilterChange,
   header,
-  emptyState,
 }: LibraryListProps): ReactElement {
   const navigation = useNavigation();
   const { hasTwoColumns, isTextLarge } = useResponsiveLayout();
@@ -79,7 +80,7 @@ export function LibraryList({
       // On Android, clipping the header would take the focus from the search field in it.
       removeClippedSubviews={false}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<NoResults filter={filter} onChange={onFilterChange} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.list}
@@ -87,7 +88,7 @@ export function LibraryList({
       columnWrapperStyle={hasTwoColumns ? styles.cellPair : undefined}
     />
   );
-}
+});
 
 const CELL_GAP = spacing.md;
 

@@ -1,5 +1,6 @@
 import {
   type ReactElement,
+  useCallback,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -18,7 +19,7 @@ import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 import { LibraryControls } from './LibraryControls';
 import { EMPTY_FILTER, filterCharacters, type LibraryFilter } from './libraryFilter';
 import { LibraryList } from './LibraryList';
-import { NO_RESULTS_TITLE, NoResults } from './NoResults';
+import { NO_RESULTS_TITLE } from './NoResults';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** Below this window height, in points at 100% text, the controls scroll away with the list. */
@@ -43,9 +44,9 @@ export function LibraryScreen(): ReactElement {
   }, [appliedFilter, level, progressById, studySet]);
   useResultAnnouncement(appliedFilter, results.length);
 
-  function updateFilter(changes: Partial<LibraryFilter>): void {
+  const updateFilter = useCallback((changes: Partial<LibraryFilter>) => {
     setFilter((previousFilter) => ({ ...previousFilter, ...changes }));
-  }
+  }, []);
 
   const areControlsPinned = height / fontScale >= MIN_PINNED_CONTROLS_HEIGHT;
   const controls = (
@@ -64,7 +65,7 @@ export function LibraryScreen(): ReactElement {
           results={results}
           filter={appliedFilter}
           header={areControlsPinned ? null : controls}
-          emptyState={<NoResults filter={appliedFilter} onChange={updateFilter} />}
+          onFilterChange={updateFilter}
         />
       </ScreenContainer>
     </KeyboardAvoidingArea>
