@@ -20,7 +20,8 @@ const OPTION_COUNT = 3;
 const integerSchema = z.number().int().safe();
 export const localDateSchema = z.string().date();
 export const countSchema = integerSchema.nonnegative();
-const timestampSchema = z.string().datetime({ offset: true });
+/** The same check as `datetime()`, which would compile its pattern again for each of 2,000 attempts. */
+const timestampSchema = z.string().regex(z.datetimeRegex({ offset: true }));
 const optionsSchema = z.array(z.string()).length(OPTION_COUNT);
 
 function hasCorrectOption({ charId, options }: Pick<PendingCheck, 'charId' | 'options'>): boolean {
