@@ -33,7 +33,8 @@ export interface TraceSession {
 }
 
 export type TraceAction =
-  | { type: 'drawStroke'; points: Polyline }
+  /** With `isPossiblePalm`, the stroke can match but is never a failed attempt. */
+  | { type: 'drawStroke'; points: Polyline; isPossiblePalm?: boolean }
   | { type: 'completeStroke' }
   | { type: 'demonstrateStroke' }
   | { type: 'undo' }
@@ -82,7 +83,7 @@ export function applyTraceAction(session: TraceSession, action: TraceAction): Tr
 
   switch (action.type) {
     case 'drawStroke':
-      return gradeStroke(session, action.points);
+      return gradeStroke(session, action.points, action.isPossiblePalm);
     case 'completeStroke':
       return { ...acceptStroke(session, pendingMedian), hasUsedHelp: true };
     case 'demonstrateStroke':
@@ -94,7 +95,11 @@ export function applyTraceAction(session: TraceSession, action: TraceAction): Tr
   }
 }
 
-function gradeStroke(session: TraceSession, points: Polyline): TraceSession {
+function gradeStroke(
+  session: TraceSession,
+  points: Polyline,
+  isPossiblePalm = false,
+): TraceSession {
   const result = matchStroke({
     medians: session.medians,
     strokeIndex: session.acceptedStrokes.length,
@@ -102,7 +107,7 @@ function gradeStroke(session: TraceSession, points: Polyline): TraceSession {
     previousStrokes: session.acceptedStrokes,
   });
   if (result.isMatch) return acceptStroke(session, points);
-  return result.reason === 'tap' ? session : rejectStroke(session, result.reason);
+  return result.reason === 'tap' || isPossiblePalm ? session : rejectStroke(session, result.reason);
 }
 
 function acceptStroke(session: TraceSession, points: Polyline): TraceSession {

@@ -19,7 +19,7 @@ export function CharacterNotes({ character }: { character: Character }): ReactEl
         accessibilityHint="Plays the word"
         disabled={isVoiceMissing}
         onPress={() => speak(text)}
-        style={[styles.row, styles.exampleRow]}
+        style={styles.exampleRow}
       >
         <Icon
           name={isVoiceMissing ? 'chatbubble-outline' : 'volume-medium-outline'}
@@ -30,19 +30,22 @@ export function CharacterNotes({ character }: { character: Character }): ReactEl
           <AppText>{text}</AppText> {pinyin} · {meaning}
         </AppText>
       </Touchable>
-      <View style={styles.row}>
-        <Icon name="sparkles-outline" size={18} color="accentTextColor" />
-        <AppText variant="note" color="secondaryTextColor" style={styles.text}>
-          {character.mnemonic}
-        </AppText>
-      </View>
+
+      <AppText variant="note" color="secondaryTextColor">
+        <AppText variant="noteStrong">To remember:</AppText> {character.mnemonic}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
   // The touch target is taller than the line, so it overlaps the space around it.
-  exampleRow: { alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  exampleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   text: { flex: 1 },
 });

@@ -34,6 +34,6 @@ export function CompletedControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  again: { flex: 2 },
-  next: { flex: 3, minWidth: '60%' },
+  again: { paddingHorizontal: spacing.xl },
+  next: { flex: 1 },
 });

@@ -31,9 +31,9 @@ export function TraceArtwork(props: TraceArtworkProps): ReactElement {
   const colors = useColors();
   const { strokes, medians } = character;
   const pendingIndex = session.acceptedStrokes.length;
-  const settledCount = session.isLastStrokeNew ? pendingIndex - 1 : pendingIndex;
-  const newOutline = strokes[settledCount];
-  const newMedian = medians[settledCount];
+  const filledStrokeCount = session.isLastStrokeNew ? pendingIndex - 1 : pendingIndex;
+  const newOutline = strokes[filledStrokeCount];
+  const newMedian = medians[filledStrokeCount];
 
   const pulse = useTimedProgress(PULSE_DURATION_MS, isTraceComplete(session));
   const pulseStyle = useAnimatedStyle(() => ({
@@ -46,17 +46,17 @@ export function TraceArtwork(props: TraceArtworkProps): ReactElement {
         {guideStyle === 'full' && (
           <Path
             testID="character-outline"
-            d={strokes.slice(settledCount).join('')}
+            d={strokes.slice(filledStrokeCount).join('')}
             fill={colors.strokeOutlineColor}
           />
         )}
         {getGuideLevel(session, guideStyle) === 'full' && (
           <Path d={strokes[pendingIndex] ?? ''} fill={colors.pendingStrokeColor} />
         )}
-        <Path d={strokes.slice(0, settledCount).join('')} fill={colors.primaryTextColor} />
+        <Path d={strokes.slice(0, filledStrokeCount).join('')} fill={colors.primaryTextColor} />
       </DatasetSvg>
       {session.isLastStrokeNew && newOutline && newMedian && (
-        <MatchedStroke key={settledCount} outline={newOutline} median={newMedian} />
+        <MatchedStroke key={filledStrokeCount} outline={newOutline} median={newMedian} />
       )}
       <PendingStrokeGuide {...props} />
     </Animated.View>

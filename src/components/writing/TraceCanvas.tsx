@@ -30,7 +30,8 @@ export function TraceCanvas({
 }: TraceCanvasProps): ReactElement {
   const isComplete = isTraceComplete(session);
   const onStrokeEnd = useCallback(
-    (points: Polyline) => dispatch({ type: 'drawStroke', points }),
+    (points: Polyline, isPossiblePalm: boolean) =>
+      dispatch({ type: 'drawStroke', points, isPossiblePalm }),
     [dispatch],
   );
   const { gesture, ink } = useInkGesture({ canvasSize: size, isEnabled: !isComplete, onStrokeEnd });

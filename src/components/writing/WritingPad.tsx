@@ -75,12 +75,12 @@ export function WritingPad({
     </View>
   );
 
-  const roomyStatusVariant = isLandscape ? 'heading' : 'body';
+  const regularStatusVariant = isLandscape ? 'heading' : 'body';
   const status = !(isCompact && isComplete) && (
     <StrokeStatus
       session={session}
       guideStyle={guideStyle}
-      variant={isCompact ? 'note' : roomyStatusVariant}
+      variant={isCompact ? 'note' : regularStatusVariant}
     />
   );
 

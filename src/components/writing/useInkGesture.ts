@@ -1,10 +1,5 @@
 import { useMemo } from 'react';
-import {
-  Gesture,
-  type GestureTouchEvent,
-  type PanGesture,
-  PointerType,
-} from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -18,11 +13,12 @@ import {
   extendContact,
   findDrawingContact,
   getInkPath,
+  isPossiblePalm,
   isResting,
+  resetIdleDistance,
 } from './contacts';
 
 const INK_FADE_DURATION_MS = 200;
-const STYLUS_POINTER_TYPE = PointerType.STYLUS;
 
 export interface Ink {
   contacts: SharedValue<readonly Contact[]>;
@@ -34,13 +30,10 @@ export interface Ink {
 interface InkGestureOptions {
   canvasSize: number;
   isEnabled: boolean;
-  onStrokeEnd: (points: Polyline) => void;
+  onStrokeEnd: (points: Polyline, isPossiblePalm: boolean) => void;
 }
 
-/**
- * Collects strokes on the UI thread, and calls `onStrokeEnd` once for each.
- * It reads the pan's touch events, because the pan's own position averages in a resting palm.
- */
+/** Collects strokes on the UI thread, and calls `onStrokeEnd` once for each. */
 export function useInkGesture({ canvasSize, isEnabled, onStrokeEnd }: InkGestureOptions): {
   gesture: PanGesture;
   ink: Ink;
@@ -50,67 +43,75 @@ export function useInkGesture({ canvasSize, isEnabled, onStrokeEnd }: InkGesture
   const liftedOpacity = useSharedValue(0);
   const { isReduceMotionEnabled } = useAccessibilitySettings();
 
-  const gesture = useMemo(() => {
-    const addContacts = ({ changedTouches, pointerType }: GestureTouchEvent): void => {
-      'worklet';
-      const addedContacts = changedTouches.map(({ id, x, y }) =>
-        createContact(id, toDatasetPoint(x, y, canvasSize), pointerType === STYLUS_POINTER_TYPE),
-      );
-      contacts.set([...contacts.get(), ...addedContacts]);
-    };
+  const ink = useMemo(
+    () => ({ contacts, liftedPath, liftedOpacity }),
+    [contacts, liftedOpacity, liftedPath],
+  );
+  const gesture = useMemo(
+    () => createInkGesture(ink, { canvasSize, isEnabled, onStrokeEnd }, isReduceMotionEnabled),
+    [canvasSize, ink, isEnabled, isReduceMotionEnabled, onStrokeEnd],
+  );
 
-    const moveContacts = ({ changedTouches }: GestureTouchEvent): void => {
-      'worklet';
-      const movedContacts = contacts.get().map((contact) => {
-        const touch = changedTouches.find(({ id }) => id === contact.id);
-        if (!touch) return contact;
-        return extendContact(contact, toDatasetPoint(touch.x, touch.y, canvasSize));
-      });
-      contacts.set(movedContacts);
-    };
+  return { gesture, ink };
+}
 
-    const removeContacts = ({ changedTouches }: GestureTouchEvent): void => {
-      'worklet';
-      const removedIds = changedTouches.map(({ id }) => id);
-      contacts.set(contacts.get().filter(({ id }) => !removedIds.includes(id)));
-    };
+/** Reads the pan's touch events, because the pan's own position averages in a resting palm. */
+function createInkGesture(
+  { contacts, liftedPath, liftedOpacity }: Ink,
+  { canvasSize, isEnabled, onStrokeEnd }: InkGestureOptions,
+  isReduceMotionEnabled: boolean,
+): PanGesture {
+  const addContacts = ({ changedTouches }: GestureTouchEvent): void => {
+    'worklet';
+    const time = Date.now();
+    const heldContacts = contacts.get().map((contact) => resetIdleDistance(contact, time));
+    const addedContacts = changedTouches.map(({ id, x, y }) =>
+      createContact(id, toDatasetPoint(x, y, canvasSize), time),
+    );
+    contacts.set([...heldContacts, ...addedContacts]);
+  };
 
-    const liftContacts = (event: GestureTouchEvent): void => {
-      'worklet';
-      moveContacts(event);
-      const contact = findDrawingContact(contacts.get());
-      const isLifted = event.changedTouches.some(({ id }) => id === contact?.id);
-      if (!contact || !isLifted || isResting(contact)) {
-        removeContacts(event);
-        return;
-      }
+  const moveContacts = ({ changedTouches }: GestureTouchEvent): void => {
+    'worklet';
+    const movedContacts = contacts.get().map((contact) => {
+      const touch = changedTouches.find(({ id }) => id === contact.id);
+      if (!touch) return contact;
+      return extendContact(contact, toDatasetPoint(touch.x, touch.y, canvasSize), Date.now());
+    });
+    contacts.set(movedContacts);
+  };
 
-      // Contacts that are still down belong to a palm, and are ignored until they lift.
-      contacts.set([]);
-      scheduleOnRN(onStrokeEnd, contact.points);
-      if (isReduceMotionEnabled) return;
-      liftedPath.set(getInkPath(contact));
-      liftedOpacity.set(1);
-      liftedOpacity.set(withTiming(0, { ...LINEAR_TIMING, duration: INK_FADE_DURATION_MS }));
-    };
+  const removeContacts = ({ changedTouches }: GestureTouchEvent): void => {
+    'worklet';
+    const removedIds = changedTouches.map(({ id }) => id);
+    contacts.set(contacts.get().filter(({ id }) => !removedIds.includes(id)));
+  };
 
-    return Gesture.Pan()
-      .withTestId('trace-gesture')
-      .enabled(isEnabled)
-      .minDistance(0)
-      .onTouchesDown(addContacts)
-      .onTouchesMove(moveContacts)
-      .onTouchesUp(liftContacts)
-      .onTouchesCancelled(removeContacts);
-  }, [
-    canvasSize,
-    contacts,
-    isEnabled,
-    isReduceMotionEnabled,
-    liftedOpacity,
-    liftedPath,
-    onStrokeEnd,
-  ]);
+  const liftContacts = (event: GestureTouchEvent): void => {
+    'worklet';
+    moveContacts(event);
+    const contact = findDrawingContact(contacts.get());
+    const isLifted = event.changedTouches.some(({ id }) => id === contact?.id);
+    if (!contact || !isLifted || isResting(contact)) {
+      removeContacts(event);
+      return;
+    }
 
-  return { gesture, ink: { contacts, liftedPath, liftedOpacity } };
+    // Contacts that are still down belong to a palm, and are ignored until they lift.
+    contacts.set([]);
+    scheduleOnRN(onStrokeEnd, contact.points, isPossiblePalm(contact, Date.now()));
+    if (isReduceMotionEnabled) return;
+    liftedPath.set(getInkPath(contact));
+    liftedOpacity.set(1);
+    liftedOpacity.set(withTiming(0, { ...LINEAR_TIMING, duration: INK_FADE_DURATION_MS }));
+  };
+
+  return Gesture.Pan()
+    .withTestId('trace-gesture')
+    .enabled(isEnabled)
+    .minDistance(0)
+    .onTouchesDown(addContacts)
+    .onTouchesMove(moveContacts)
+    .onTouchesUp(liftContacts)
+    .onTouchesCancelled(removeContacts);
 }
