@@ -4,7 +4,7 @@ import { createDeviceAccessibility } from './accessibility';
 import { getAppVersion } from './appVersion';
 import { deviceClock } from './clock';
 import { deviceHaptics } from './haptics';
-import { createDeviceReminderScheduler } from './reminderScheduler';
+import { deviceReminderScheduler } from './reminderScheduler';
 import type { Services } from './services';
 import { deviceSpeaker } from './speaker';
 import { deviceSystemSettings } from './systemSettings';
@@ -14,7 +14,7 @@ export function createDeviceServices(): Services {
   return {
     storage: AsyncStorage,
     speaker: deviceSpeaker,
-    reminderScheduler: createDeviceReminderScheduler(),
+    reminderScheduler: deviceReminderScheduler,
     clock: deviceClock,
     random: Math.random,
     haptics: deviceHaptics,

@@ -5,6 +5,7 @@ import { parseTimeOfDay } from './timeOfDay';
 
 export type ReminderPermission = 'granted' | 'denied';
 
+/** Await each `schedule` or `cancel` before the next call. */
 export interface ReminderScheduler {
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<ReminderPermission>;
@@ -82,21 +83,10 @@ function subscribeToTaps(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function createDeviceReminderScheduler(): ReminderScheduler {
-  let lastOperation = Promise.resolve();
-
-  /** Runs operations in call order, so that a `cancel` cannot complete before an earlier `schedule`. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
-
-  return {
-    requestPermission,
-    getPermission,
-    schedule: (time) => enqueueOperation(() => scheduleNotification(time)),
-    cancel: () =>
-      enqueueOperation(() => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID)),
-    subscribeToTaps,
-  };
-}
+export const deviceReminderScheduler: ReminderScheduler = {
+  requestPermission,
+  getPermission,
+  schedule: scheduleNotification,
+  cancel: () => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID),
+  subscribeToTaps,
+};
