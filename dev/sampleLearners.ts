@@ -49,12 +49,12 @@ export const SAMPLE_LEARNERS: Record<string, (today: LocalDate) => LearnerState>
   unfinishedRound: (today) => createThirdWeekLearner(today).completeItems().playRound(2).state,
   /** At 2/3, before the last new character of the level and focus. */
   shortLesson: (today) => {
-    const progress = createUndueProgress(BEGINNER_NATURE_CHARACTERS.slice(0, -3), today);
+    const progress = createNotDueProgress(BEGINNER_NATURE_CHARACTERS.slice(0, -3), today);
     return createLearner(today, { focus: 'nature' }, { progress }).completeItems(2).state;
   },
   /** The level and focus have no new character, and nothing is due. */
   emptyLesson: (today) => {
-    const progress = createUndueProgress(BEGINNER_NATURE_CHARACTERS, today);
+    const progress = createNotDueProgress(BEGINNER_NATURE_CHARACTERS, today);
     return createLearner(today, { focus: 'nature' }, { progress }).state;
   },
   allExcluded: (today) => {
@@ -67,7 +67,7 @@ export const SAMPLE_LEARNERS: Record<string, (today: LocalDate) => LearnerState>
   },
   /** At 5/5, with every character traced and nothing due. */
   allTraced: (today) => {
-    const progress = createUndueProgress(characters.slice(0, -LESSON_SIZE), today);
+    const progress = createNotDueProgress(characters.slice(0, -LESSON_SIZE), today);
     return createLearner(today, { level: 3 }, { progress }).completeItems().state;
   },
   /** Day one, at 0/5. */
@@ -133,7 +133,7 @@ function createTenYearLearner(today: LocalDate): SimulatedLearner {
 }
 
 /** Gives each character two unaided days and a `dueDate` from two to seven days after `today`. */
-function createUndueProgress(studied: readonly Character[], today: LocalDate): ProgressById {
+function createNotDueProgress(studied: readonly Character[], today: LocalDate): ProgressById {
   return createProgress(studied, 6, (dayOffset) =>
     [-5, -4, -1].map((dayCount) => addLocalDays(today, dayCount - dayOffset)),
   );

@@ -4,6 +4,9 @@ export type Level = (typeof LEVELS)[number];
 export const CHARACTER_THEMES = ['essentials', 'numbers_time', 'people_family', 'nature'] as const;
 export type CharacterTheme = (typeof CHARACTER_THEMES)[number];
 
+/** The side of the dataset's square. */
+export const BOX_SIZE = 1024;
+
 /** `[x, y]` in dataset coordinates: x from 0 to 1024, y from 900 (top) down to -124. */
 export type Point = readonly [x: number, y: number];
 export type Polyline = readonly Point[];

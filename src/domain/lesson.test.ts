@@ -13,7 +13,7 @@ import {
   findWiderSettings,
   getDailyItems,
   getNextItem,
-  hasNewCandidates,
+  isScopeExhausted,
   selectPracticeCharacter,
 } from './lesson';
 
@@ -59,16 +59,26 @@ describe('findExtraItem', () => {
   });
 });
 
-describe('hasNewCandidates', () => {
+describe('isScopeExhausted', () => {
   const characters = buildCharacters('ABC', { C: { level: 2 } });
 
-  it('counts an untraced character that is in the lesson', () => {
-    expect(hasNewCandidates(buildState({ lesson: buildLesson('AB') }), characters)).toBe(true);
+  it('is true when the remaining characters are traced, excluded or of a higher level', () => {
+    const state = buildState({ progress: buildProgressById('A'), excludedIds: 'B' });
+    expect(isScopeExhausted(state, characters)).toBe(true);
   });
 
-  it('ignores traced, excluded and higher-level characters', () => {
-    const state = buildState({ progress: buildProgressById('A'), excludedIds: 'B' });
-    expect(hasNewCandidates(state, characters)).toBe(false);
+  it('is true when a short lesson holds the last new characters', () => {
+    expect(isScopeExhausted(buildState({ lesson: buildLesson('AB') }), characters)).toBe(true);
+  });
+
+  it('is false when a full lesson holds the last new characters', () => {
+    const state = buildState({ lesson: buildLesson('ABCDE') });
+    expect(isScopeExhausted(state, buildCharacters('ABCDE'))).toBe(false);
+  });
+
+  it('is false when the level was raised after a short lesson was built', () => {
+    const state = buildState({ lesson: buildLesson('AB'), settings: { level: 2 } });
+    expect(isScopeExhausted(state, characters)).toBe(false);
   });
 });
 

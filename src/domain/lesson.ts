@@ -96,9 +96,15 @@ export function findExtraItem(
   return selectItem(lesson, groupItems, getLessonCandidates(state, characters, today));
 }
 
-/** Whether the level and focus have an untraced, included character, in the lesson or not. */
-export function hasNewCandidates(state: LearnerState, characters: readonly Character[]): boolean {
-  return getNewIds(state, characters, state.settings).length > 0;
+/**
+ * Whether the level and focus have run out of new characters: none is untraced, or the last ones
+ * are in a lesson that they could not fill.
+ */
+export function isScopeExhausted(state: LearnerState, characters: readonly Character[]): boolean {
+  const newIds = getNewIds(state, characters, state.settings);
+  const items = state.lesson ? getDailyItems(state.lesson) : [];
+  const isInLesson = (id: string): boolean => items.some(({ charId }) => charId === id);
+  return newIds.length === 0 || (items.length < LESSON_SIZE && newIds.every(isInLesson));
 }
 
 /** Returns the smallest change that yields more new characters than the current settings do. */

@@ -6,7 +6,7 @@ import { selectRandomItem, shuffleItems } from './random';
 import { reuseIfEqual } from './structuralSharing';
 import { getExcludedIds } from './studySet';
 
-const OPTION_COUNT = 3;
+export const OPTION_COUNT = 3;
 
 /** The catalogue, grouped for the selection of distractors. */
 export interface OptionPool {

@@ -63,3 +63,12 @@ export function getRecentIds(progressById: ProgressById): string[] {
     .sort((first, second) => compareLocalDates(getDate(second), getDate(first)))
     .map(({ charId }) => charId);
 }
+
+export function hasBecomeRemembered(
+  previousProgress: ProgressById,
+  nextProgress: ProgressById,
+  charId: string,
+): boolean {
+  const previousStage = getProgress(previousProgress, charId).stage;
+  return previousStage !== 'remembered' && getProgress(nextProgress, charId).stage === 'remembered';
+}

@@ -1,7 +1,7 @@
 import { recordAttempt } from './attempts';
 import type { TransitionContext } from './learnerAction';
 import type { LearnerState, RecallQuestion, RecallRound } from './learnerState';
-import { getProgress } from './progress';
+import { hasBecomeRemembered } from './progress';
 import { selectRandomItem } from './random';
 import { findUnfinishedRound, getNextQuestionIndex, setRoundQuestions } from './round';
 
@@ -45,7 +45,7 @@ export function answerRoundQuestion(
     { charId, source: 'recall_round', correct, assisted },
     context,
   );
-  const becameRemembered = !isRemembered(state, charId) && isRemembered(answeredState, charId);
+  const becameRemembered = hasBecomeRemembered(state.progress, answeredState.progress, charId);
   return updateQuestion(answeredState, open, { chosen: chosenId, correct, becameRemembered });
 }
 
@@ -71,8 +71,4 @@ function updateQuestion(
     other === question ? { ...question, ...changes } : other,
   );
   return setRoundQuestions(state, round, questions);
-}
-
-function isRemembered(state: LearnerState, charId: string): boolean {
-  return getProgress(state.progress, charId).stage === 'remembered';
 }

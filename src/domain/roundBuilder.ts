@@ -101,12 +101,12 @@ function rankCandidates(
 ): Character[] {
   const dueIds = getDueIds(state, characters, today);
   const dueRanks = new Map(dueIds.map((id, rank) => [id, rank]));
-  const getUndueRank = (id: string): number =>
+  const getNotDueRank = (id: string): number =>
     dueIds.length + (getProgress(state.progress, id).unaidedCorrectDays.includes(today) ? 1 : 0);
   return shuffleItems(pool.traced, random)
     .map((character) => ({
       character,
-      rank: dueRanks.get(character.id) ?? getUndueRank(character.id),
+      rank: dueRanks.get(character.id) ?? getNotDueRank(character.id),
     }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ character }) => character);

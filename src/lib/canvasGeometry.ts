@@ -1,7 +1,4 @@
-import type { Point, Polyline } from '../domain/character';
-
-/** The side of the dataset's square, and of every glyph's SVG view box. */
-export const BOX_SIZE = 1024;
+import { BOX_SIZE, type Point, type Polyline } from '../domain/character';
 
 /** The dataset's y at the top edge. Its y axis points up, and the screen's points down. */
 const TOP_Y = 900;

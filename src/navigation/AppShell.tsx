@@ -22,7 +22,8 @@ export function AppShell(): ReactElement {
       {/* The notice covers the top inset, so the screens below it must not add it again. */}
       <SafeAreaInsetsContext value={storageProblem ? { ...insets, top: 0 } : insets}>
         <View style={styles.fill}>
-          <View aria-hidden={!isOnboarded} style={styles.fill}>
+          {/* Flattening this view when it stops being hidden would reparent the native stack. */}
+          <View aria-hidden={!isOnboarded} collapsable={false} style={styles.fill}>
             <RootNavigator />
           </View>
           {!isOnboarded && <FirstRunSheet />}

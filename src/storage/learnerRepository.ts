@@ -3,7 +3,7 @@ import { INITIAL_LEARNER_STATE, type LearnerState } from '../domain/learnerState
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { COLLECTION_NAMES, replaceCollections, type CollectionName } from './collections';
 import { readCollection, type ReadProblem, type ReadResult } from './readCollection';
-import { serializeCollection } from './serializeLearnerState';
+import { serializeCollection } from './serializeCollection';
 import { filterRecords, restoreUnknownRecords } from './unknownCharacters';
 import { createWriteQueue } from './writeQueue';
 

@@ -14,8 +14,7 @@ import {
   type Settings,
   type StudySetEntry,
 } from '../domain/learnerState';
-
-const OPTION_COUNT = 3;
+import { OPTION_COUNT } from '../domain/options';
 
 const integerSchema = z.number().int().safe();
 export const localDateSchema = z.string().date();

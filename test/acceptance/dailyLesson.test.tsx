@@ -22,7 +22,12 @@ function getTileLabels() {
 
 async function pickOption(rowLabel, optionIndex) {
   if (Platform.OS === 'ios') await pressButton(new RegExp(`^${rowLabel},`));
-  fireEvent(screen.getByLabelText(rowLabel), 'valueChange', undefined, optionIndex);
+  fireEvent(
+    screen.getByLabelText(Platform.OS === 'ios' ? rowLabel : new RegExp(`^${rowLabel},`)),
+    'valueChange',
+    undefined,
+    optionIndex,
+  );
 }
 
 describe('first run', () => {
@@ -98,6 +103,23 @@ describe('daily five', () => {
     expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
   });
 
+  it('offers a round on Today while characters are due', async () => {
+    await renderApp(SAMPLE_LEARNERS.lessonDone(TODAY));
+
+    await pressButton(/ready for review$/);
+
+    expect(screen.getByText('Question 1 of 5')).toBeOnTheScreen();
+  });
+
+  it('returns from the summary to a new lesson on the next day', async () => {
+    const services = await finishLastItem();
+    services.clock.setNow(new Date(`${TOMORROW}T08:00`));
+
+    await returnToForeground();
+
+    expect(screen.getByText('0/5')).toBeOnTheScreen();
+  });
+
   it('counts an extra item beside 5/5', async () => {
     const services = await renderApp(SAMPLE_LEARNERS.onboarded(TODAY));
     await pressButton('Start');
@@ -153,6 +175,20 @@ describe('short and empty lessons', () => {
     expect(
       screen.getByText('Your next review is in 2 days, on Thursday, 12 March.'),
     ).toBeOnTheScreen();
+  });
+
+  it('says when the level and focus have no new characters left', async () => {
+    await renderApp(SAMPLE_LEARNERS.emptyLesson(TODAY));
+
+    expect(
+      screen.getByText('Your study set has no more new Beginner characters for Nature.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says when the whole study set has been traced', async () => {
+    await renderApp(SAMPLE_LEARNERS.allTraced(TODAY));
+
+    expect(screen.getByText('No new characters left')).toBeOnTheScreen();
   });
 
   it('fills an empty lesson when the wider level is accepted', async () => {
@@ -213,13 +249,15 @@ describe('a new day', () => {
     expect(readStored(services, 'progress')).toMatchObject([{ dueDate: '2026-03-12' }]);
   });
 
-  it('builds the lesson on return from an item that was open at midnight', async () => {
+  it('builds the lesson on Next after an item that was open at midnight', async () => {
     const services = await renderApp(SAMPLE_LEARNERS.onboarded(TODAY));
     await pressButton('Start');
     services.clock.setNow(new Date(`${TOMORROW}T00:01`));
     await returnToForeground();
 
-    await pressButton('Close');
+    await traceCharacter('一');
+
+    await pressButton('Next');
 
     expect(readStored(services, 'lesson').date).toBe(TOMORROW);
   });

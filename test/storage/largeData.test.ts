@@ -1,7 +1,7 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { SAMPLE_LEARNERS } from '../../dev/sampleLearners';
+import { serializeLearnerState } from '../../dev/serializeLearnerState';
 import { SimulatedLearner } from '../../dev/simulation';
-import { serializeLearnerState } from '../../src/storage/serializeLearnerState';
 import { openStore } from './storeTestUtils';
 
 const TODAY = '2026-03-10';

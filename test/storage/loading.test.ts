@@ -1,7 +1,7 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { serializeLearnerState } from '../../dev/serializeLearnerState';
 import { INITIAL_LEARNER_STATE } from '../../src/domain/learnerState';
 import { COLLECTION_NAMES } from '../../src/storage/collections';
-import { serializeLearnerState } from '../../src/storage/serializeLearnerState';
 import fixture from '../fixtures/storedDataVersion1.json';
 import {
   createEnvelope,

@@ -1,9 +1,9 @@
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { SAMPLE_LEARNERS } from '../../dev/sampleLearners';
+import { serializeLearnerState } from '../../dev/serializeLearnerState';
 import { findPendingCheck, getNextItem } from '../../src/domain/lesson';
 import { toLocalDate } from '../../src/domain/localDate';
 import { findUnfinishedRound, getNextQuestionIndex } from '../../src/domain/round';
-import { serializeLearnerState } from '../../src/storage/serializeLearnerState';
 import { FIXTURE_NOW, openStore } from './storeTestUtils';
 
 function getNextLessonAction({ lesson }) {

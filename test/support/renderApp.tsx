@@ -10,10 +10,10 @@ import { createFakeSpeaker } from '../../dev/fakes/fakeSpeaker';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createFakeSystemSettings } from '../../dev/fakes/fakeSystemSettings';
 import { FakeTimePicker } from '../../dev/fakes/FakeTimePicker';
+import { serializeLearnerState } from '../../dev/serializeLearnerState';
 import { createSeededRandom } from '../../dev/simulation';
 import { App } from '../../src/App';
 import type { LearnerState } from '../../src/domain/learnerState';
-import { serializeLearnerState } from '../../src/storage/serializeLearnerState';
 import { TODAY } from './builders';
 
 /** Longer than every animation, delay and double-tap guard in the app. */

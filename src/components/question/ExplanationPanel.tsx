@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLearnerSelector } from '../../contexts/LearnerContext';
+import { useLearnerState } from '../../contexts/LearnerContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getCharacter } from '../../data/catalog';
@@ -17,20 +17,20 @@ import { AppText } from '../ui/AppText';
 import { FadeIn } from '../ui/FadeIn';
 import { Icon } from '../ui/Icon';
 import { SectionCard } from '../ui/SectionCard';
-import { type Answer, getOutcome, OUTCOMES } from './answer';
+import { type AnsweredQuestion, getOutcome, OUTCOMES } from './answer';
 import { RememberedNote } from './RememberedNote';
 import { UnaidedDays } from './UnaidedDays';
 
-export function ExplanationPanel({ answer }: { answer: Answer }): ReactElement {
+export function ExplanationPanel({ answer }: { answer: AnsweredQuestion }): ReactElement {
   const { charId, chosenId, assisted, becameRemembered } = answer;
   const { accessibility, haptics } = useServices();
   const today = useToday();
-  const progressById = useLearnerSelector((state) => state.progress);
+  const { progress: progressById, lesson } = useLearnerState();
   const outcomeRef = useScreenReaderFocus();
 
   const character = getCharacter(charId);
   const { dueDate, unaidedCorrectDays } = getProgress(progressById, charId);
-  const comparison = selectComparison(character, chosenId);
+  const comparison = selectComparison(character, chosenId, lesson);
   const outcome = OUTCOMES[getOutcome(chosenId === charId, assisted)];
 
   useEffect(() => {

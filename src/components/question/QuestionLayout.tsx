@@ -6,7 +6,7 @@ import { spacing } from '../../lib/tokens';
 import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { PillButton } from '../ui/PillButton';
 import { ScreenContainer } from '../ui/ScreenContainer';
-import type { Answer } from './answer';
+import type { AnsweredQuestion } from './answer';
 import { ExplanationPanel } from './ExplanationPanel';
 
 interface QuestionLayoutProps {
@@ -15,7 +15,7 @@ interface QuestionLayoutProps {
   options: ReactNode;
   hint: ReactNode;
   /** Null until the question is answered. The Explanation panel then replaces the hint. */
-  answer: Answer | null;
+  answer: AnsweredQuestion | null;
   nextLabel: string;
   onNext: () => void;
 }

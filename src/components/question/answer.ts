@@ -2,7 +2,7 @@ import type { ColorName } from '../../lib/tokens';
 import type { IconName } from '../ui/Icon';
 
 /** An answered Meaning Check or recall question. */
-export interface Answer {
+export interface AnsweredQuestion {
   charId: string;
   chosenId: string;
   assisted: boolean;

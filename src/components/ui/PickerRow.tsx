@@ -37,7 +37,7 @@ export function PickerRow<Value extends string | number>({
 
   const picker = (
     <Picker
-      accessibilityLabel={label}
+      accessibilityLabel={isWheel ? label : `${label}, ${selectedLabel}`}
       prompt={label}
       selectedValue={value}
       onValueChange={(_value, optionIndex) => {

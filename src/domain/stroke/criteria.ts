@@ -1,4 +1,4 @@
-import type { Point } from '../character';
+import { BOX_SIZE, type Point } from '../character';
 import {
   getChordDeviations,
   getDistance,
@@ -8,9 +8,8 @@ import {
 } from './geometry';
 import type { MedianProfile, StrokeProfile } from './strokeProfile';
 
-const BOX_WIDTH = 1024;
-export const MAX_START_DISTANCE = 0.15 * BOX_WIDTH;
-const MAX_MEAN_DISTANCE = 0.12 * BOX_WIDTH;
+export const MAX_START_DISTANCE = 0.15 * BOX_SIZE;
+const MAX_MEAN_DISTANCE = 0.12 * BOX_SIZE;
 /** Lies between half a stroke and a stroke that stops early or leaves out its hook. */
 const MIN_LENGTH_RATIO = 0.58;
 /** Handwritten dots turn by up to 60 degrees; a stroke across the median is a different stroke. */

@@ -9,7 +9,7 @@ import { SectionCard } from '../../components/ui/SectionCard';
 import { getBadgeStatus, StageBadge } from '../../components/ui/StageBadge';
 import { useLearnerState } from '../../contexts/LearnerContext';
 import { getCharacter } from '../../data/catalog';
-import { findPendingCheck } from '../../domain/lesson';
+import { getVisibleComparisons } from '../../domain/comparison';
 import { getMaskReason } from '../../domain/masking';
 import { getProgress } from '../../domain/progress';
 import { useOpenDay } from '../../hooks/useOpenDay';
@@ -28,10 +28,7 @@ export function CharacterDetailScreen({
   const character = getCharacter(charId);
   const progress = getProgress(progressById, charId);
   const maskReason = getMaskReason(progressById, lesson, charId);
-  // A comparison names the look-alike's meaning, which would answer its pending check.
-  const comparisons = character.comparisons.filter(
-    (comparison) => !findPendingCheck(lesson, comparison.charId),
-  );
+  const comparisons = getVisibleComparisons(character, lesson);
 
   return (
     <ScreenContainer

@@ -2,6 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
+import {
+  CharacterSummary,
+  type CharacterSummaryProps,
+  describeCharacter,
+} from '../../components/character/CharacterSummary';
 import { GlyphTile } from '../../components/character/GlyphTile';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -9,11 +14,9 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { radii, sizes, spacing } from '../../lib/tokens';
-import {
-  CharacterSummary,
-  type CharacterSummaryProps,
-  describeCharacter,
-} from './CharacterSummary';
+
+/** A drag that started after a quick tap had already ended would never be released. */
+const HANDLE_PRESS_DELAY_MS = 80;
 
 interface EditOrderRowProps extends CharacterSummaryProps {
   index: number;
@@ -74,7 +77,8 @@ export const EditOrderRow = memo(function EditOrderRow({
         aria-hidden
         tabIndex={-1}
         testID={`drag-handle-${charId}`}
-        onPressIn={startDrag}
+        onLongPress={startDrag}
+        delayLongPress={HANDLE_PRESS_DELAY_MS}
         style={styles.control}
       >
         <Icon name="reorder-three" size={28} />

@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import {
+  CharacterSummary,
+  type CharacterSummaryProps,
+  describeCharacter,
+} from '../../components/character/CharacterSummary';
 import { GlyphTile } from '../../components/character/GlyphTile';
 import { BADGE_LABELS, type BadgeStatus, StageBadge } from '../../components/ui/StageBadge';
 import { Toggle } from '../../components/ui/Toggle';
@@ -8,11 +13,6 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useLearnerStore } from '../../contexts/LearnerContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../lib/tokens';
-import {
-  CharacterSummary,
-  type CharacterSummaryProps,
-  describeCharacter,
-} from './CharacterSummary';
 
 interface LibraryRowProps extends CharacterSummaryProps {
   status: BadgeStatus;

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeepGoingButton } from '../../components/KeepGoingButton';
@@ -11,6 +12,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { ScreenContainer } from '../../components/ui/ScreenContainer';
 import { useLearnerSelector } from '../../contexts/LearnerContext';
 import { getDailyItems, LESSON_SIZE } from '../../domain/lesson';
+import { useIsLessonCurrent } from '../../hooks/useIsLessonCurrent';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { formatLessonMix } from '../../lib/formatLesson';
@@ -31,6 +33,12 @@ export function LessonSummaryScreen({
   const dailyCount = lesson ? getDailyItems(lesson).length : 0;
   const extraCount = doneItems.length - dailyCount;
   const isFooterFull = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
+
+  const isFocused = useIsFocused();
+  const isLessonCurrent = useIsLessonCurrent();
+  useEffect(() => {
+    if (isFocused && !isLessonCurrent) navigation.popTo('Tabs');
+  }, [isFocused, isLessonCurrent, navigation]);
 
   const keepGoing = (
     <KeepGoingButton variant="text" openTrace={(params) => navigation.replace('Trace', params)} />

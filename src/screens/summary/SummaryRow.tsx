@@ -1,33 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CharacterSummary, describeCharacter } from '../../components/character/CharacterSummary';
 import { Glyph } from '../../components/character/Glyph';
-import { AppText } from '../../components/ui/AppText';
 import { BADGE_LABELS, getBadgeStatus, StageBadge } from '../../components/ui/StageBadge';
-import { useLearnerSelector } from '../../contexts/LearnerContext';
-import { getCharacter } from '../../data/catalog';
+import { useLearnerState } from '../../contexts/LearnerContext';
+import { getMaskReason } from '../../domain/masking';
 import { getProgress } from '../../domain/progress';
 import { spacing } from '../../lib/tokens';
 
 export function SummaryRow({ charId }: { charId: string }): ReactElement {
-  const { pinyin, meaning } = getCharacter(charId);
-  const status = useLearnerSelector((state) => getBadgeStatus(getProgress(state.progress, charId)));
+  const { progress, lesson } = useLearnerState();
+  const status = getBadgeStatus(getProgress(progress, charId));
+  const maskReason = getMaskReason(progress, lesson, charId);
 
   return (
     <View
       accessible
       role="group"
-      aria-label={`${charId}, ${pinyin}, ${meaning}, ${BADGE_LABELS[status]}`}
+      aria-label={`${describeCharacter({ charId, maskReason })}, ${BADGE_LABELS[status]}`}
       style={styles.row}
     >
       <Glyph charId={charId} size={40} />
       <View style={styles.details}>
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{pinyin}</AppText>
-          <AppText variant="note" color="secondaryTextColor">
-            {meaning}
-          </AppText>
-        </View>
+        <CharacterSummary charId={charId} maskReason={maskReason} />
         <StageBadge status={status} />
       </View>
     </View>
@@ -43,5 +39,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { AppText } from '../../components/ui/AppText';
 import { PillButton } from '../../components/ui/PillButton';
 import { SectionCard } from '../../components/ui/SectionCard';
 import type { DailyLesson } from '../../domain/learnerState';
-import { getDailyItems, LESSON_SIZE } from '../../domain/lesson';
+import { findPendingCheck, getDailyItems, LESSON_SIZE } from '../../domain/lesson';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatLessonMix } from '../../lib/formatLesson';
 import { spacing } from '../../lib/tokens';
@@ -29,7 +29,7 @@ export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
   const doneCount = items.filter(({ done }) => done).length;
   const doneExtraCount = lesson.items.filter(({ done }) => done).length - doneCount;
   const featuredItem = nextItem ?? items.at(-1);
-  const isStarted = doneCount > 0 || lesson.pendingChecks.length > 0;
+  const isStarted = doneCount > 0 || items.some(({ charId }) => findPendingCheck(lesson, charId));
 
   return (
     <SectionCard>

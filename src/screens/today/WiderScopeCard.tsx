@@ -7,12 +7,7 @@ import { SectionCard } from '../../components/ui/SectionCard';
 import { useLearnerState, useLearnerStore } from '../../contexts/LearnerContext';
 import { characters } from '../../data/catalog';
 import type { Settings } from '../../domain/learnerState';
-import {
-  findWiderSettings,
-  getDailyItems,
-  hasNewCandidates,
-  LESSON_SIZE,
-} from '../../domain/lesson';
+import { findWiderSettings, isScopeExhausted } from '../../domain/lesson';
 import { getTracedIds } from '../../domain/round';
 import { FOCUS_LABELS, LEVEL_LABELS } from '../../lib/labels';
 import { spacing } from '../../lib/tokens';
@@ -31,9 +26,7 @@ function describeChanges({ level, focus }: Partial<Settings>): string {
 export function WiderScopeCard(): ReactElement | null {
   const state = useLearnerState();
   const { dispatch } = useLearnerStore();
-  const isLessonShort = state.lesson !== null && getDailyItems(state.lesson).length < LESSON_SIZE;
-  const hasNewCharacters = hasNewCandidates(state, characters);
-  if (hasNewCharacters && !isLessonShort) return null;
+  if (!isScopeExhausted(state, characters)) return null;
 
   const changes = findWiderSettings(state, characters);
   if (changes) {
@@ -52,11 +45,11 @@ export function WiderScopeCard(): ReactElement | null {
     );
   }
 
-  if (hasNewCharacters || getTracedIds(state, characters).length === 0) return null;
+  if (getTracedIds(state, characters).length === 0) return null;
   return (
     <SectionCard title="No new characters left" style={styles.card}>
       <AppText variant="note" color="secondaryTextColor">
-        You have traced every character in your study set. Lessons now hold reviews only.
+        You have met every character in your study set. From here on, lessons hold reviews only.
       </AppText>
     </SectionCard>
   );

@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GridGlyph } from '../../components/character/GridGlyph';
-import type { Answer } from '../../components/question/answer';
+import type { AnsweredQuestion } from '../../components/question/answer';
 import { getOptionStatus } from '../../components/question/OptionCard';
 import { QuestionLayout } from '../../components/question/QuestionLayout';
 import { AppText } from '../../components/ui/AppText';
 import { useLearnerStore } from '../../contexts/LearnerContext';
 import { getCharacter } from '../../data/catalog';
 import type { Character } from '../../domain/character';
-import type { LearnerState, PendingCheck } from '../../domain/learnerState';
-import { getProgress } from '../../domain/progress';
+import type { PendingCheck } from '../../domain/learnerState';
+import { hasBecomeRemembered } from '../../domain/progress';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
 import { MeaningHint } from './MeaningHint';
@@ -37,7 +37,7 @@ export function MeaningCheck({
   const store = useLearnerStore();
   const { height, isTablet, isTextLarge } = useResponsiveLayout();
   const [isAssisted, setIsAssisted] = useState(check.assisted);
-  const [answer, setAnswer] = useState<Answer | null>(null);
+  const [answer, setAnswer] = useState<AnsweredQuestion | null>(null);
   const charId = character.id;
 
   const requestHint = (): void => {
@@ -46,11 +46,9 @@ export function MeaningCheck({
   };
 
   const submitAnswer = (chosenId: string): void => {
-    const isRemembered = (state: LearnerState): boolean =>
-      getProgress(state.progress, charId).stage === 'remembered';
-    const wasRemembered = isRemembered(store.getState());
-    const nextState = store.dispatch({ type: 'answerCheck', charId, chosenId });
-    const becameRemembered = !wasRemembered && isRemembered(nextState);
+    const previousProgress = store.getState().progress;
+    const { progress } = store.dispatch({ type: 'answerCheck', charId, chosenId });
+    const becameRemembered = hasBecomeRemembered(previousProgress, progress, charId);
     // Two taps can arrive before the next render. The store keeps the first, and so does this.
     setAnswer((first) => first ?? { charId, chosenId, assisted: isAssisted, becameRemembered });
   };

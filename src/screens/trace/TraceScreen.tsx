@@ -5,6 +5,7 @@ import { getCharacter } from '../../data/catalog';
 import type { Character } from '../../domain/character';
 import type { PendingCheck } from '../../domain/learnerState';
 import { findPendingCheck, getNextItem } from '../../domain/lesson';
+import { useIsLessonCurrent } from '../../hooks/useIsLessonCurrent';
 import type { RootScreenProps } from '../../navigation/routes';
 import { MeaningCheck } from './MeaningCheck';
 import { TraceHeader } from './TraceHeader';
@@ -13,6 +14,7 @@ import { TraceStep } from './TraceStep';
 export function TraceScreen({ navigation, route }: RootScreenProps<'Trace'>): ReactElement {
   const { charId, mode } = route.params;
   const store = useLearnerStore();
+  const isLessonCurrent = useIsLessonCurrent();
 
   const openNextItem = (): void => {
     const { lesson } = store.getState();
@@ -24,7 +26,7 @@ export function TraceScreen({ navigation, route }: RootScreenProps<'Trace'>): Re
   const onNext = (): void => {
     // The screen still takes taps while it animates away.
     if (!navigation.isFocused()) return;
-    if (mode === 'lesson') openNextItem();
+    if (mode === 'lesson' && isLessonCurrent) openNextItem();
     else navigation.goBack();
   };
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/ui/AppText';
 import { getCharacter } from '../../data/catalog';
 import type { MaskReason } from '../../domain/masking';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatCount } from '../../lib/formatCount';
 import { MASK_LABELS } from '../../lib/labels';
+import { AppText } from '../ui/AppText';
 
 /** In points at 100% text. A row that cannot give the lines this width wraps. */
 const MIN_WIDTH = 76;
