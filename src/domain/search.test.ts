@@ -8,7 +8,12 @@ const searchIds = (query) => search(query).map(({ id }) => id);
 
 /** Searches a catalogue of `[id, pinyin, meaning]` rows, so that the whole result is literal. */
 function searchRows(rows, query) {
-  const rowCharacters = rows.map(([id, pinyin, meaning]) => ({ id, pinyin, meaning }));
+  const rowCharacters = rows.map(([id, pinyin, meaning]) => ({
+    id,
+    pinyin,
+    meaning,
+    exampleWord: { meaning },
+  }));
   return createCharacterSearch(rowCharacters)(query).map(({ id }) => id);
 }
 

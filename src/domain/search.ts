@@ -1,13 +1,13 @@
 import type { Character } from './character';
 import { createSyllableSplitter, findCorrections } from './searchSpelling';
 import {
-  getSingularForms,
   isWordTerm,
   parseSyllable,
   parseTerms,
   type SearchTerm,
   type WordTerm,
 } from './searchTerms';
+import { getBaseForms } from './searchWordForms';
 
 interface IndexEntry {
   character: Character;
@@ -17,6 +17,8 @@ interface IndexEntry {
   /** Each part of the meaning, as its words joined by spaces. */
   senses: string[];
   meaningWords: string[];
+  /** The words of the example word's meaning. */
+  exampleWords: string[];
 }
 
 interface Match {
@@ -32,7 +34,7 @@ const RANK = {
   meaningWord: 3,
   pinyinPrefix: 4,
   meaningPrefix: 5,
-  misspelling: 6,
+  approximate: 6,
 };
 
 /** Bounds the time that a long query takes. Glyphs are not limited. */
@@ -51,6 +53,7 @@ function createIndexEntry(character: Character): IndexEntry {
     plainPinyin: pinyin.letters.replace('v', 'u'),
     senses: senseWords.map((words) => words.join(' ')),
     meaningWords: senseWords.flat(),
+    exampleWords: getWords(parseTerms(character.exampleWord.meaning)),
   };
 }
 
@@ -112,7 +115,7 @@ export function createCharacterSearch(
   const splitSyllables = createSyllableSplitter(syllables);
 
   function matchWord(term: WordTerm): Match[] {
-    const forms = getSingularForms(term.letters);
+    const forms = getBaseForms(term.letters);
     const matches: Match[] = [];
     for (const entry of entries) {
       const rank = rankEntry(entry, term, forms);
@@ -121,13 +124,18 @@ export function createCharacterSearch(
     return sortByRank(matches);
   }
 
-  /** Reads an unmatched word as syllables without spaces, and as a misspelling. */
+  /** Reads an unmatched word as an example's meaning, else as unspaced syllables or a misspelling. */
   function matchApproximately({ letters }: WordTerm): Match[] {
+    const exampleEntries = entries.filter(({ exampleWords }) => exampleWords.includes(letters));
+    if (exampleEntries.length > 0) {
+      return exampleEntries.map((entry) => ({ entry, rank: RANK.approximate }));
+    }
+
     const words = new Set([...splitSyllables(letters), ...findCorrections(letters, vocabulary)]);
     return [...words]
       .slice(0, MAX_WORD_COUNT)
       .flatMap((word) => matchWord({ letters: word, tone: null }).filter(isWholeWordMatch))
-      .map(({ entry }) => ({ entry, rank: RANK.misspelling }));
+      .map(({ entry }) => ({ entry, rank: RANK.approximate }));
   }
 
   function matchTerm(term: SearchTerm): Match[] {

@@ -1,3 +1,5 @@
+import { spellOutNumber } from './searchWordForms';
+
 export interface WordTerm {
   /** Lowercase ASCII letters. The ü of nü and lü is `v`, as on a Chinese keyboard. */
   letters: string;
@@ -47,7 +49,7 @@ export function parseSyllable(pinyin: string): WordTerm {
  * dropped, unless `text` has nothing else.
  */
 export function parseTerms(text: string): SearchTerm[] {
-  const tokens: string[] = normalizeText(text).match(TERM_PATTERN) ?? [];
+  const tokens: string[] = spellOutNumber(normalizeText(text)).match(TERM_PATTERN) ?? [];
   const keywords = tokens.filter((token) => !STOP_WORDS.includes(token));
   return (keywords.length > 0 ? keywords : tokens).map((token) =>
     GLYPH_PATTERN.test(token) ? { glyph: token } : parseWord(token),
@@ -56,10 +58,4 @@ export function parseTerms(text: string): SearchTerm[] {
 
 export function isWordTerm(term: SearchTerm): term is WordTerm {
   return 'letters' in term;
-}
-
-/** Returns `word` and the singular forms that it may be a regular plural of. */
-export function getSingularForms(word: string): string[] {
-  const stems = [word.replace(/s$/, ''), word.replace(/es$/, ''), word.replace(/ies$/, 'y')];
-  return [word, ...stems.filter((stem) => stem !== word && stem.length >= 3)];
 }
