@@ -14,7 +14,8 @@ import { AppText } from './ui/AppText';
 import { SectionCard } from './ui/SectionCard';
 
 const MIN_BAR_LENGTH = 4;
-const MAX_BAR_LENGTH = 84;
+const PHONE_MAX_BAR_LENGTH = 84;
+const TABLET_MAX_BAR_LENGTH = 128;
 
 /** Counts from this one up share a label, so their bars are equal too. */
 const MAX_CHARTED_COUNT = MAX_SHOWN_DUE_COUNT + 1;
@@ -22,7 +23,8 @@ const MAX_CHARTED_COUNT = MAX_SHOWN_DUE_COUNT + 1;
 /** One bar for each day. With large text the bars lie on their side, one day to a row. */
 export function ForecastChart(): ReactElement {
   const styles = useStyles();
-  const { isTextLarge, fontScale } = useResponsiveLayout();
+  const { isTablet, isTextLarge, fontScale } = useResponsiveLayout();
+  const maxBarLength = isTablet ? TABLET_MAX_BAR_LENGTH : PHONE_MAX_BAR_LENGTH;
   const days = getReviewForecast(useLearnerState(), characters, useToday());
   const chartedCounts = days.map(({ dueCount }) => Math.min(dueCount, MAX_CHARTED_COUNT));
   const maxCount = Math.max(1, ...chartedCounts);
@@ -30,13 +32,24 @@ export function ForecastChart(): ReactElement {
   const bars = days.map(({ date, dueCount }, dayIndex) => ({
     label: dayIndex === 0 ? 'Today' : formatShortWeekday(date),
     countText: formatDueCount(dueCount),
-    length: Math.max(MIN_BAR_LENGTH, ((chartedCounts[dayIndex] ?? 0) / maxCount) * MAX_BAR_LENGTH),
+    length: Math.max(MIN_BAR_LENGTH, ((chartedCounts[dayIndex] ?? 0) / maxCount) * maxBarLength),
     colorStyle: [dayIndex === 0 && styles.todayBar, dueCount === 0 && styles.emptyBar],
   }));
   const description = bars.map(({ label, countText }) => `${label}: ${countText}`).join(', ');
 
+  if (days.every(({ dueCount }) => dueCount === 0)) {
+    return (
+      <SectionCard title="Coming up">
+        <AppText variant="note" color="secondaryTextColor">
+          Nothing is due in the next seven days. A character returns the day after you first trace
+          it.
+        </AppText>
+      </SectionCard>
+    );
+  }
+
   return (
-    <SectionCard title="Coming up" style={styles.card}>
+    <SectionCard title="Coming up">
       <View
         accessible
         role="img"
@@ -64,7 +77,6 @@ export function ForecastChart(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
   columns: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.xs },
   rows: { gap: spacing.sm },

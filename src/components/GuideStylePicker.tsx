@@ -18,8 +18,8 @@ const PREVIEW_CHARACTER = getCharacter('人');
 const PREVIEW_SESSION = createTraceSession(PREVIEW_CHARACTER.medians);
 
 const DESCRIPTIONS: Record<GuideStyle, string> = {
-  full: 'Shows the outline, with a dot and an arrow for each stroke',
-  light: 'Shows an empty grid, and helps only after a miss',
+  full: 'Trace over an outline',
+  light: 'Help after two misses',
 };
 
 interface GuideStylePickerProps {
@@ -49,9 +49,14 @@ export function GuideStylePicker({ value, onChange }: GuideStylePickerProps): Re
               canvasSize={PREVIEW_SIZE}
             />
           </WritingGrid>
-          <AppText variant="noteStrong" isCentered>
-            {GUIDE_STYLE_LABELS[guideStyle]}
-          </AppText>
+          <View>
+            <AppText variant="noteStrong" isCentered>
+              {GUIDE_STYLE_LABELS[guideStyle]}
+            </AppText>
+            <AppText variant="caption" color="secondaryTextColor" isCentered>
+              {DESCRIPTIONS[guideStyle]}
+            </AppText>
+          </View>
           {guideStyle === value && (
             <View style={styles.checkmark}>
               <Icon name="checkmark-circle" color="accentTextColor" />

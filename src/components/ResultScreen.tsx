@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useResponsiveLayout } from '../hooks/useResponsiveLayout';
 import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 import { spacing } from '../lib/tokens';
 import type { ColorName } from '../lib/tokens';
@@ -42,6 +43,8 @@ export function ResultScreen({
   children,
 }: ResultScreenProps): ReactElement {
   const scoreRef = useScreenReaderFocus();
+  const { isLandscape, isTablet } = useResponsiveLayout();
+  const isShortWindow = isLandscape && !isTablet;
   const footer = (
     <DoubleTapGuard>
       <PillButton label={closeLabel} onPress={onClose} />
@@ -55,27 +58,29 @@ export function ResultScreen({
           {title}
         </AppText>
         <SectionCard>
-          <View ref={scoreRef} accessible role="img" aria-label={`${score}, ${scoreNote}`}>
-            <AppText variant="score" color="accentTextColor" isCentered>
-              {score}
-            </AppText>
-            <AppText color="secondaryTextColor" isCentered>
-              {scoreNote}
-            </AppText>
-          </View>
-          <View style={styles.items}>
-            {items.map(({ charId, outcome }, itemIndex) => (
-              <View
-                key={itemIndex}
-                accessible
-                role="img"
-                aria-label={`${charId}, ${outcome.label}`}
-                style={styles.item}
-              >
-                <GlyphTile charId={charId} size="100%" />
-                <Icon name={outcome.icon} size={22} color={outcome.color} />
-              </View>
-            ))}
+          <View style={isShortWindow ? styles.scoreRow : styles.scoreColumn}>
+            <View ref={scoreRef} accessible role="img" aria-label={`${score}, ${scoreNote}`}>
+              <AppText variant="score" color="accentTextColor" isCentered>
+                {score}
+              </AppText>
+              <AppText color="secondaryTextColor" isCentered>
+                {scoreNote}
+              </AppText>
+            </View>
+            <View style={styles.items}>
+              {items.map(({ charId, outcome }, itemIndex) => (
+                <View
+                  key={itemIndex}
+                  accessible
+                  role="img"
+                  aria-label={`${charId}, ${outcome.label}`}
+                  style={styles.item}
+                >
+                  <GlyphTile charId={charId} size="100%" />
+                  <Icon name={outcome.icon} size={22} color={outcome.color} />
+                </View>
+              ))}
+            </View>
           </View>
           {children}
         </SectionCard>
@@ -86,6 +91,8 @@ export function ResultScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.lg },
-  items: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  scoreColumn: { gap: spacing.lg },
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  items: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   item: { flex: 1, alignItems: 'center', gap: spacing.sm, maxWidth: MAX_TILE_SIZE },
 });

@@ -33,7 +33,7 @@ export function StorageNotice({ problem }: { problem: StorageProblem }): ReactEl
   const insetStyle = {
     paddingTop: insets.top + spacing.sm,
     paddingLeft: insets.left + spacing.lg,
-    paddingRight: insets.right + spacing.sm,
+    paddingRight: insets.right + spacing.lg,
   };
 
   return (

@@ -70,7 +70,7 @@ describe('the answer', () => {
 
     await pressButton(CORRECT_MEANING);
 
-    expect(screen.getByText('日 is now Remembered')).toBeOnTheScreen();
+    expect(screen.getByText('日 rì is now Remembered')).toBeOnTheScreen();
     expect(readProgress(services, '日').stage).toBe('remembered');
   });
 

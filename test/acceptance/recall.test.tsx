@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_LEARNERS } from '../../dev/sampleLearners';
-import { buildProgressById, buildState, TODAY, TOMORROW } from '../support/builders';
+import {
+  buildProgressById,
+  buildQuestion,
+  buildRound,
+  buildState,
+  TODAY,
+  TOMORROW,
+} from '../support/builders';
 import { traceCharacter } from '../support/drawing';
 import { getRoundOptions, readProgress } from '../support/learner';
 import { openTab, pressButton, readStored, renderApp, restartApp } from '../support/renderApp';
@@ -85,6 +92,17 @@ describe('a round', () => {
     const { optionIds, correctId } = getRoundOptions();
     expect(optionIds).toHaveLength(2);
     expect(optionIds).toContain(correctId);
+  });
+
+  it('names a chosen character that is not a look-alike', async () => {
+    const rounds = [buildRound([buildQuestion('日人一')])];
+    await renderApp(buildState({ progress: buildProgressById('一人日'), rounds }));
+    await openTab('Recall');
+    await pressButton('Continue round');
+
+    await pressButton('人');
+
+    expect(screen.getByText('You chose 人 rén · person')).toBeOnTheScreen();
   });
 
   it('ends on the score with the assisted count', async () => {

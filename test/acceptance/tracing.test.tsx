@@ -82,7 +82,7 @@ describe('grading', () => {
       ]),
     );
 
-    expect(getCanvasLabel()).toBe('Stroke 1 of 1, check the shape: left to right');
+    expect(getCanvasLabel()).toBe('Stroke 1 of 1, wrong shape: left to right');
   });
 
   it('plays a light haptic for a stroke and a success haptic for the character', async () => {

@@ -100,17 +100,21 @@ test('accepts a stroke while a second finger rests on the canvas', async ({ page
   await expect(page.getByText('1 stroke, no misses')).toBeVisible();
 });
 
-test('keeps the canvas in position when the details are revealed', async ({ page }) => {
-  await applyViewport(page, VIEWPORTS.phone);
-  await page.goto('/?scenario=twoTraced');
-  await pressButton(page, 'Continue');
-  const expectedBox = await page.getByTestId('trace-canvas').boundingBox();
+for (const viewportName of ['phone', 'smallPhone', 'tabletPortrait'] as const) {
+  test(`keeps the canvas in position at the reveal, in viewport ${viewportName}`, async ({
+    page,
+  }) => {
+    await applyViewport(page, VIEWPORTS[viewportName]);
+    await page.goto('/?scenario=twoTraced');
+    await pressButton(page, 'Continue');
+    const expectedBox = await page.getByTestId('trace-canvas').boundingBox();
 
-  await traceCharacter(page, '日');
-  await expect(page.getByText('sun; day')).toBeVisible();
+    await traceCharacter(page, '日');
+    await expect(page.getByText('sun; day')).toBeVisible();
 
-  expect(await page.getByTestId('trace-canvas').boundingBox()).toEqual(expectedBox);
-});
+    expect(await page.getByTestId('trace-canvas').boundingBox()).toEqual(expectedBox);
+  });
+}
 
 test('accepts the vertical of 十 on the smallest phone with the largest text', async ({ page }) => {
   await applyViewport(page, VIEWPORTS.smallPhoneLargeText);

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: -spacing.sm,
     marginBottom: -spacing.xs,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 });

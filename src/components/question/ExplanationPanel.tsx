@@ -6,6 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getCharacter } from '../../data/catalog';
 import { selectComparison } from '../../domain/comparison';
+import { getMaskReason } from '../../domain/masking';
 import { getProgress } from '../../domain/progress';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { formatDaysUntil } from '../../lib/formatDate';
@@ -32,6 +33,11 @@ export function ExplanationPanel({ answer }: { answer: AnsweredQuestion }): Reac
   const { dueDate, unaidedCorrectDays } = getProgress(progressById, charId);
   const comparison = selectComparison(character, chosenId, lesson);
   const outcome = OUTCOMES[getOutcome(chosenId === charId, assisted)];
+  const chosen = getCharacter(chosenId);
+  const isChoiceNamed =
+    chosenId !== charId &&
+    chosenId !== comparison?.charId &&
+    getMaskReason(progressById, lesson, chosenId) === null;
 
   useEffect(() => {
     accessibility.announce(`${outcome.label}. ${character.id} means ${character.meaning}.`);
@@ -57,6 +63,11 @@ export function ExplanationPanel({ answer }: { answer: AnsweredQuestion }): Reac
         </View>
         {becameRemembered && <RememberedNote charIds={[charId]} />}
         <CharacterReading character={character} />
+        {isChoiceNamed && (
+          <AppText variant="note" color="secondaryTextColor">
+            You chose <AppText>{chosenId}</AppText> {chosen.pinyin} · {chosen.meaning}
+          </AppText>
+        )}
         {comparison && <LookAlikeComparison charId={charId} comparison={comparison} />}
         <CharacterNotes character={character} />
       </SectionCard>

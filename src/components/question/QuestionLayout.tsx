@@ -49,7 +49,13 @@ export function QuestionLayout({
       isWide={isSideBySide}
       scrollKey={answer ? 'explanation' : 'question'}
     >
-      <View style={[styles.content, !answer && styles.spread, isSideBySide && rowStyle]}>
+      <View
+        style={[
+          styles.content,
+          answer ? !isTablet && styles.fromTop : styles.spread,
+          isSideBySide && rowStyle,
+        ]}
+      >
         <View style={columnStyle}>
           {prompt}
           {answer && options}
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   spread: { justifyContent: 'space-evenly', gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  fromTop: { justifyContent: 'flex-start' },
   topAligned: { alignItems: 'flex-start' },
   stack: { gap: spacing.md },
   column: { flex: 1 },

@@ -17,21 +17,24 @@ export function UnaidedDays({ dayCount }: { dayCount: number }): ReactElement {
       aria-label={`Recalled unaided on ${formatUnaidedDays(dayCount)}`}
       style={styles.meter}
     >
+      <AppText variant="caption" color="secondaryTextColor">
+        Recalled on
+      </AppText>
+      <AppText variant="caption" color="secondaryTextColor">
+        {formatUnaidedDays(dayCount)}
+      </AppText>
       <View style={styles.bars}>
         {Array.from({ length: REMEMBERED_DAY_COUNT }, (_, dayIndex) => (
           <View key={dayIndex} style={[styles.bar, dayIndex < dayCount && styles.filledBar]} />
         ))}
       </View>
-      <AppText variant="caption" color="secondaryTextColor">
-        {formatUnaidedDays(dayCount)}
-      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  meter: { gap: 6 },
-  bars: { flexDirection: 'row', gap: spacing.xs },
+  meter: { minWidth: 72 },
+  bars: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
   bar: { flex: 1, height: 6, borderRadius: radii.full, backgroundColor: colors.borderColor },
   filledBar: { backgroundColor: colors.highlightedStrokeColor },
 }));

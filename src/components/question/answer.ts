@@ -9,6 +9,8 @@ export interface AnsweredQuestion {
   becameRemembered: boolean;
 }
 
+export const ASSISTED_NOTE = 'This answer counts as assisted.';
+
 export type Outcome = 'correct' | 'assisted' | 'incorrect';
 
 export const OUTCOMES: Record<Outcome, { label: string; icon: IconName; color: ColorName }> = {

@@ -12,10 +12,18 @@ interface DialogProps {
   isVisible: boolean;
   /** Called for a tap outside, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  /** The buttons, which stay visible while the content scrolls. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
-export function Dialog({ title, isVisible, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  isVisible,
+  onDismiss,
+  footer,
+  children,
+}: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isReduceMotionEnabled } = useAccessibilitySettings();
@@ -39,6 +47,7 @@ export function Dialog({ title, isVisible, onDismiss, children }: DialogProps): 
             </AppText>
             {children}
           </ScrollView>
+          <View style={styles.footer}>{footer}</View>
         </View>
       </View>
     </Modal>
@@ -62,5 +71,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.cardColor,
   },
-  content: { gap: spacing.lg, paddingHorizontal: 20, paddingVertical: spacing.xl },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: 20,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  footer: { padding: 20, paddingTop: spacing.md },
 }));

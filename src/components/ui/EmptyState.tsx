@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { spacing } from '../../lib/tokens';
 import { AppText } from './AppText';
+
+/** In a shorter window, in points at 100% text, the illustration would push the button off screen. */
+const MIN_ILLUSTRATED_HEIGHT = 420;
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -18,9 +22,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useResponsiveLayout();
+  const hasRoom = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+      {hasRoom && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
           {title}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ interface ScreenContainerProps {
   isWide?: boolean;
   /** A change of it scrolls back to the top. */
   scrollKey?: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function ScreenContainer({
   isScrollable = true,
   isWide = false,
   scrollKey,
+  scrollRef,
   children,
 }: ScreenContainerProps): ReactElement {
   const styles = useStyles();
@@ -53,6 +55,7 @@ export function ScreenContainer({
       {isScrollable ? (
         <ScrollView
           key={scrollKey}
+          ref={scrollRef}
           contentContainerStyle={[
             columnStyle,
             styles.scrollContent,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../contexts/ThemeContext';
 import { type CharacterProgress, STAGES } from '../../domain/learnerState';
 import { STAGE_LABELS } from '../../lib/labels';
-import { type ColorName, radii, spacing } from '../../lib/tokens';
+import { type ColorName, radii } from '../../lib/tokens';
 import { AppText } from './AppText';
 
 export const BADGE_STATUSES = [...STAGES, 'needsReview'] as const;
@@ -29,8 +29,11 @@ export function getBadgeStatus(progress: CharacterProgress): BadgeStatus {
 
 export function StageBadge({ status }: { status: BadgeStatus }): ReactElement {
   const { text, background } = BADGE_COLORS[status];
+  const colors = useColors();
+  // The light appearance has the same colour for an inset and for the screen.
+  const borderColor = status === 'new' ? colors.borderColor : colors[background];
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[background], borderColor }]}>
       <AppText variant="captionStrong" color={text}>
         {BADGE_LABELS[status]}
       </AppText>
@@ -39,5 +42,5 @@ export function StageBadge({ status }: { status: BadgeStatus }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.full },
+  badge: { paddingHorizontal: 9, paddingVertical: 3, borderWidth: 1, borderRadius: radii.full },
 });

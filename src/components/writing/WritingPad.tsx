@@ -1,11 +1,5 @@
 import { type Dispatch, type ReactElement, type ReactNode, useState } from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Character } from '../../domain/character';
 import type { GuideStyle } from '../../domain/learnerState';
@@ -19,8 +13,6 @@ import { TraceCanvas } from './TraceCanvas';
 import { useWritingLayout } from './useWritingLayout';
 
 const MIN_CANVAS_SIZE = 160;
-/** A finished canvas takes no input, so it yields its room to the revealed text. */
-const MIN_FINISHED_CANVAS_SIZE = 96;
 /** Fits the largest canvas. A taller window gets margins above and below. */
 const MAX_PORTRAIT_HEIGHT = 940;
 
@@ -30,7 +22,7 @@ interface WritingPadProps {
   dispatch: Dispatch<TraceAction>;
   guideStyle: GuideStyle;
   header: ReactNode;
-  /** The card that says what to write. */
+  /** A `PromptCard` that says what to write. */
   prompt: ReactNode;
   /** Replaces Undo, Restart and Show me once the character is complete. */
   completedControls?: ReactNode;
@@ -49,8 +41,11 @@ export function WritingPad({
   const { isLandscape, isCompact } = useWritingLayout();
   const [canvasSize, setCanvasSize] = useState(0);
   const isComplete = isTraceComplete(session);
-  const minHeight = isComplete ? MIN_FINISHED_CANVAS_SIZE : MIN_CANVAS_SIZE;
   const columnWidth = Math.min(useWindowDimensions().width - 2 * spacing.lg, sizes.maxColumnWidth);
+  // A finished canvas keeps its size, whatever the prompt reveals.
+  const portraitFrameStyle = isComplete
+    ? { minHeight: canvasSize, maxHeight: canvasSize }
+    : { minHeight: MIN_CANVAS_SIZE, maxHeight: columnWidth };
 
   const measureCanvas = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
     setCanvasSize(Math.floor(Math.min(layout.width, layout.height, sizes.maxColumnWidth)));
@@ -59,7 +54,7 @@ export function WritingPad({
     <View
       testID="trace-canvas-frame"
       onLayout={measureCanvas}
-      style={[styles.canvasFrame, { minHeight }, !isLandscape && { maxHeight: columnWidth }]}
+      style={[styles.canvasFrame, !isLandscape && portraitFrameStyle]}
     >
       {canvasSize > 0 && (
         <FadeIn style={styles.canvas}>
@@ -102,18 +97,16 @@ export function WritingPad({
         <View style={[styles.landscape, isCompact && styles.compactLandscape]}>
           {canvas}
           <View style={[styles.panel, isCompact && styles.compactPanel]}>
-            <ScrollView style={styles.prompt} alwaysBounceVertical={false}>
-              {status}
-              {prompt}
-            </ScrollView>
+            {status}
+            {prompt}
+
             {controls}
           </View>
         </View>
       ) : (
         <View style={styles.portrait}>
-          <ScrollView style={styles.prompt} alwaysBounceVertical={false}>
-            {prompt}
-          </ScrollView>
+          {prompt}
+
           <View style={styles.writingArea}>
             {status}
             {canvas}
@@ -135,9 +128,8 @@ const styles = StyleSheet.create({
   },
   landscape: { flex: 1, flexDirection: 'row', gap: spacing.xxl, paddingBottom: spacing.md },
   compactLandscape: { gap: spacing.lg },
-  panel: { width: '38%', minWidth: 340, justifyContent: 'center', gap: spacing.md },
+  panel: { width: '38%', minWidth: 340, justifyContent: 'center', gap: spacing.sm },
   compactPanel: { width: '50%', minWidth: 0, gap: spacing.xs },
-  prompt: { flexGrow: 0 },
   // Anchored at the bottom, so that a taller prompt takes the spare room and the canvas stays put.
   writingArea: { flexGrow: 1, justifyContent: 'flex-end' },
   canvasFrame: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center' },

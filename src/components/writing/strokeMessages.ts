@@ -9,8 +9,8 @@ export function describeProgress(session: TraceSession): string {
   if (getPendingMedian(session)) {
     return `Stroke ${session.acceptedStrokes.length + 1} of ${strokeCount}`;
   }
-  const missNote = session.totalFailedAttemptCount === 0 ? 'no misses' : 'complete';
-  return `${formatCount(strokeCount, 'stroke')}, ${missNote}`;
+  const isFlawless = session.totalFailedAttemptCount === 0 && !session.hasUsedHelp;
+  return `${formatCount(strokeCount, 'stroke')}, ${isFlawless ? 'no misses' : 'complete'}`;
 }
 
 /** The reason for the last rejection, or else the direction if the guide shows it too. */
@@ -32,7 +32,7 @@ export function describeAdvice(session: TraceSession, guideStyle: GuideStyle): s
     case 'tooShort':
       return 'make it longer';
     case 'wrongShape':
-      return `check the shape: ${direction}`;
+      return `wrong shape: ${direction}`;
   }
 }
 

@@ -31,6 +31,17 @@ export function ProgressRows({ progress }: { progress: CharacterProgress }): Rea
   const isIncluded = useLearnerSelector((state) => !getExcludedIds(state.studySet).has(charId));
   return (
     <RowGroup>
+      <ListRow
+        icon="albums-outline"
+        label={INCLUDE_LABEL}
+        accessory={
+          <Toggle
+            label={INCLUDE_LABEL}
+            isOn={isIncluded}
+            onChange={(included) => dispatch({ type: 'setIncluded', charId, included })}
+          />
+        }
+      />
       {/* The badge shows the stage, except while "Needs review" replaces it. */}
       {getBadgeStatus(progress) !== stage && (
         <ListRow icon="leaf-outline" label="Stage" value={STAGE_LABELS[stage]} />
@@ -49,17 +60,6 @@ export function ProgressRows({ progress }: { progress: CharacterProgress }): Rea
         icon="calendar-outline"
         label="Next review"
         value={describeNextReview(dueDate, isIncluded, today)}
-      />
-      <ListRow
-        icon="albums-outline"
-        label={INCLUDE_LABEL}
-        accessory={
-          <Toggle
-            label={INCLUDE_LABEL}
-            isOn={isIncluded}
-            onChange={(included) => dispatch({ type: 'setIncluded', charId, included })}
-          />
-        }
       />
     </RowGroup>
   );

@@ -98,7 +98,8 @@ export function EditOrderScreen({ navigation }: RootScreenProps<'EditOrder'>): R
         windowSize={windowSize}
         ListHeaderComponent={
           <AppText variant="note" color="secondaryTextColor" style={styles.instructions}>
-            Lessons take new characters from the top. Drag one, or tap its arrow to put it first.
+            Lessons take the first untraced characters that fit your level and focus. Drag one, or
+            tap its arrow to put it first.
           </AppText>
         }
         style={styles.list}

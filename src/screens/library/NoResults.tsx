@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { PillButton } from '../../components/ui/PillButton';
-import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import type { LibraryFilter } from './libraryFilter';
 
 export const NO_RESULTS_TITLE = 'No characters match';
@@ -14,11 +13,10 @@ interface NoResultsProps {
 }
 
 export function NoResults({ filter, onChange }: NoResultsProps): ReactElement {
-  const { isTextLarge } = useResponsiveLayout();
   const hasChipFilter = filter.stage !== 'all' || filter.focus !== 'all';
   return (
     <EmptyState
-      illustration={!isTextLarge && <IconCircle icon="search" size={64} />}
+      illustration={<IconCircle icon="search" size={64} />}
       title={NO_RESULTS_TITLE}
       message={
         hasChipFilter ? 'Try another stage or focus.' : 'Try pinyin (ri) or an English word (sun).'

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CharacterReading } from '../../components/character/CharacterReading';
 import { SpeakerButton } from '../../components/character/SpeakerButton';
 import { AppText } from '../../components/ui/AppText';
-import { SectionCard } from '../../components/ui/SectionCard';
+import { PromptCard } from '../../components/writing/PromptCard';
 import { useWritingLayout } from '../../components/writing/useWritingLayout';
 import type { Character } from '../../domain/character';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
@@ -16,28 +16,30 @@ export function MemoryPrompt({ character }: { character: Character }): ReactElem
 
   if (isCompact && isTextLarge) {
     return (
-      <SectionCard style={styles.singleRow}>
-        <AppText variant="noteStrong" style={styles.text}>
-          {character.pinyin} · {character.meaning}
-        </AppText>
-        <SpeakerButton speechText={character.speechText} />
-      </SectionCard>
+      <PromptCard>
+        <View style={styles.singleRow}>
+          <AppText variant="noteStrong" style={styles.text}>
+            {character.pinyin} · {character.meaning}
+          </AppText>
+          <SpeakerButton speechText={character.speechText} />
+        </View>
+      </PromptCard>
     );
   }
 
   return (
-    <SectionCard>
+    <PromptCard>
       {!isCompact && (
         <AppText variant="note" color="secondaryTextColor">
           Write the character for
         </AppText>
       )}
       <CharacterReading character={character} />
-    </SectionCard>
+    </PromptCard>
   );
 }
 
 const styles = StyleSheet.create({
-  singleRow: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  singleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 });

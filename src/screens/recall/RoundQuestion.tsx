@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '../../components/character/Glyph';
+import { ASSISTED_NOTE } from '../../components/question/answer';
 import { getOptionStatus, OptionCard } from '../../components/question/OptionCard';
 import { QuestionLayout } from '../../components/question/QuestionLayout';
 import { SessionHeader } from '../../components/SessionHeader';
@@ -15,7 +16,7 @@ import { getCharacter } from '../../data/catalog';
 import type { RecallQuestion, RecallRound } from '../../domain/learnerState';
 import { isAnswered } from '../../domain/round';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
-import { spacing } from '../../lib/tokens';
+import { sizes, spacing } from '../../lib/tokens';
 
 const PROMPT_HEIGHT_RATIO = 0.2;
 
@@ -43,7 +44,7 @@ export function RoundQuestion({
 
   const requestHint = (): void => {
     dispatch({ type: 'requestRoundHint', ...target });
-    accessibility.announce('One wrong choice removed. This answer counts as assisted.');
+    accessibility.announce(`One wrong choice removed. ${ASSISTED_NOTE}`);
   };
 
   const header = (
@@ -94,13 +95,20 @@ export function RoundQuestion({
   );
 
   const hint = (
-    <PillButton
-      variant="text"
-      icon={assisted ? 'bulb' : 'bulb-outline'}
-      label={assisted ? 'Hint used' : 'Hint: remove one'}
-      isDisabled={assisted}
-      onPress={requestHint}
-    />
+    <View style={styles.hint}>
+      {assisted ? (
+        <AppText variant="note" color="secondaryTextColor" isCentered>
+          {ASSISTED_NOTE}
+        </AppText>
+      ) : (
+        <PillButton
+          variant="text"
+          icon="bulb-outline"
+          label="Hint: remove one"
+          onPress={requestHint}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -118,6 +126,7 @@ export function RoundQuestion({
 
 const styles = StyleSheet.create({
   prompt: { justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  hint: { justifyContent: 'center', minHeight: sizes.minTouchTarget },
   options: { flexDirection: 'row', gap: spacing.md },
   optionSlot: { flex: 1 },
   removedOption: { flex: 1 },

@@ -25,7 +25,7 @@ export function LicenseScreen({ navigation, route }: RootScreenProps<'License'>)
           {credit.description}
         </AppText>
       </View>
-      <SectionCard title={credit.licenseName}>
+      <SectionCard>
         {splitIntoParagraphs(credit.licenseText).map((paragraph, paragraphIndex) => (
           <AppText key={paragraphIndex} variant="note" selectable>
             {paragraph}

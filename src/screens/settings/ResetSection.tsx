@@ -30,6 +30,18 @@ export function ResetSection(): ReactElement {
     navigation.navigate('Tabs', { screen: 'Today' });
   }
 
+  const buttons = (
+    <DoubleTapGuard style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
+      <PillButton
+        variant="destructive"
+        label="Erase my progress"
+        onPress={resetProgress}
+        style={buttonStyle}
+      />
+      <PillButton variant="outline" label="Cancel" onPress={closeDialog} style={buttonStyle} />
+    </DoubleTapGuard>
+  );
+
   return (
     <View>
       <RowGroup>
@@ -40,7 +52,12 @@ export function ResetSection(): ReactElement {
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      <Dialog title="Reset progress?" isVisible={isConfirming} onDismiss={closeDialog}>
+      <Dialog
+        title="Reset progress?"
+        isVisible={isConfirming}
+        onDismiss={closeDialog}
+        footer={buttons}
+      >
         <InfoItem
           icon="trash-outline"
           isMuted
@@ -52,22 +69,13 @@ export function ResetSection(): ReactElement {
           title="What stays"
           text="Your settings, your reminder, and your study set with its order."
         />
-        <DoubleTapGuard style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
-          <PillButton
-            variant="destructive"
-            label="Erase my progress"
-            onPress={resetProgress}
-            style={buttonStyle}
-          />
-          <PillButton variant="outline" label="Cancel" onPress={closeDialog} style={buttonStyle} />
-        </DoubleTapGuard>
       </Dialog>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm, paddingTop: spacing.sm },
+  buttons: { gap: spacing.sm },
   buttonRow: { flexDirection: 'row-reverse' },
   rowButton: { flex: 1 },
 });

@@ -30,8 +30,8 @@ export function LessonSummaryScreen({
   const { height, fontScale } = useResponsiveLayout();
   const titleRef = useScreenReaderFocus();
   const doneItems = lesson?.items.filter(({ done }) => done) ?? [];
-  const dailyCount = lesson ? getDailyItems(lesson).length : 0;
-  const extraCount = doneItems.length - dailyCount;
+  const dailyItems = lesson ? getDailyItems(lesson) : [];
+  const extraCount = doneItems.length - dailyItems.length;
   const isFooterFull = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
 
   const isFocused = useIsFocused();
@@ -57,10 +57,10 @@ export function LessonSummaryScreen({
           <IconCircle icon="checkmark" tone="solid" size={64} />
           <View ref={titleRef} accessible role="heading">
             <AppText variant="title" isCentered>
-              {dailyCount === LESSON_SIZE ? 'Five for today' : 'Lesson complete'}
+              {dailyItems.length === LESSON_SIZE ? 'Five for today' : 'Lesson complete'}
             </AppText>
             <AppText color="secondaryTextColor" isCentered>
-              {formatLessonMix(doneItems, 'reviewed')}
+              {formatLessonMix(dailyItems, 'reviewed')}
               {extraCount > 0 && ` · ${extraCount} extra`}
             </AppText>
           </View>

@@ -23,7 +23,7 @@ export function EmptyLessonCard(): ReactElement {
         <EmptyState
           illustration={<IconCircle icon="library" size={64} />}
           title="Nothing to study yet"
-          message="Your study set has no characters for your level and focus."
+          message="Include some characters in your study set, and they appear here."
         >
           <PillButton
             label="Open the Library"

@@ -39,7 +39,7 @@ export function LessonCard({ lesson }: { lesson: DailyLesson }): ReactElement {
             {getTitle(items.length === LESSON_SIZE, !nextItem)}
           </AppText>
           <AppText variant="note" color="secondaryTextColor">
-            {nextItem ? formatLessonMix(items, 'to review') : 'Stop here, or keep going.'}
+            {nextItem ? formatLessonMix(items, 'to review') : 'That is enough for today.'}
           </AppText>
         </View>
         <View style={styles.counter}>

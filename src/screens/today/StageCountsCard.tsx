@@ -14,7 +14,7 @@ import { STAGE_LABELS } from '../../lib/labels';
 import { type ColorName, radii, spacing } from '../../lib/tokens';
 
 /** Below this column width, in points at 100% text, "Remembered" does not fit a third of the card. */
-const MIN_THREE_TILE_WIDTH = 320;
+const MIN_THREE_TILE_WIDTH = 335;
 
 const STAGE_TILES: readonly { stage: Stage; icon: IconName; fill: ColorName; text: ColorName }[] = [
   { stage: 'introduced', icon: 'pencil', fill: 'introducedFillColor', text: 'stageFillTextColor' },

@@ -7,7 +7,7 @@ import { GlyphTile } from '../../components/character/GlyphTile';
 import { AppText } from '../../components/ui/AppText';
 import { FadeIn } from '../../components/ui/FadeIn';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { SectionCard } from '../../components/ui/SectionCard';
+import { PromptCard } from '../../components/writing/PromptCard';
 import { useWritingLayout } from '../../components/writing/useWritingLayout';
 import { useSpeech } from '../../contexts/SpeechContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -27,18 +27,17 @@ interface DetailsCardProps {
   isCheckExpected: boolean;
 }
 
-/** Where there is room, the masked card is as tall as the revealed one, so the canvas stays put. */
+/** Where there is room, the masked card is as tall as the revealed one. */
 export const DetailsCard = memo(function DetailsCard(props: DetailsCardProps): ReactElement {
-  const styles = useStyles();
   const { fontScale } = useResponsiveLayout();
   const { isCompact } = useWritingLayout();
   const { isVoiceMissing } = useSpeech();
   const minHeight = (REVEALED_HEIGHT + (isVoiceMissing ? NO_VOICE_MESSAGE_HEIGHT : 0)) * fontScale;
 
   return (
-    <SectionCard style={[styles.card, !isCompact && { minHeight }]}>
+    <PromptCard minContentHeight={isCompact ? undefined : minHeight}>
       {props.isRevealed ? <RevealedDetails {...props} /> : <MaskedDetails {...props} />}
-    </SectionCard>
+    </PromptCard>
   );
 });
 
@@ -85,7 +84,6 @@ function MaskedDetails({ character, isCheckExpected }: DetailsCardProps): ReactE
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { justifyContent: 'center', paddingVertical: spacing.md },
   revealed: { gap: spacing.sm },
   masked: { gap: spacing.lg },
   maskedRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },

@@ -101,6 +101,6 @@ export function MeaningCheck({
 const styles = StyleSheet.create({
   prompt: { alignItems: 'center', gap: spacing.md },
   answeredPrompt: { flexDirection: 'row', gap: spacing.md },
-  answeredOptions: { alignSelf: 'stretch', gap: spacing.sm },
+  answeredOptions: { alignSelf: 'stretch', justifyContent: 'center', gap: spacing.sm },
   besideGlyph: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoVoiceMessage, SpeakerButton } from '../../components/character/SpeakerButton';
+import { ASSISTED_NOTE } from '../../components/question/answer';
 import { AppText } from '../../components/ui/AppText';
 import { PillButton } from '../../components/ui/PillButton';
 import { useSpeech } from '../../contexts/SpeechContext';
@@ -43,7 +44,7 @@ function PinyinHint({ character }: { character: Character }): ReactElement {
             {character.pinyin}
           </AppText>
           <AppText variant="caption" color="secondaryTextColor">
-            This answer counts as assisted.
+            {ASSISTED_NOTE}
           </AppText>
         </View>
       </View>

@@ -30,7 +30,7 @@ export function MeaningOption({
       label={meaning}
       status={status}
       onPress={onPress}
-      style={[styles.option, status === 'open' ? styles.openOption : styles.answeredOption]}
+      style={[styles.option, status === 'open' && styles.openOption]}
     >
       <View style={[styles.letter, { width: letterSize, height: letterSize }]}>
         <AppText variant="captionStrong" color="secondaryTextColor">
@@ -54,7 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.xl,
   },
   openOption: { minHeight: 60 },
-  answeredOption: { flexGrow: 1 },
   letter: {
     alignItems: 'center',
     justifyContent: 'center',
