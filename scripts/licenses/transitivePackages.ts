@@ -3,6 +3,7 @@
  * `npm run check:release` names any that is missing here.
  */
 export const TRANSITIVE_PACKAGE_DIRECTORIES = [
+  '@babel/runtime',
   '@gorhom/portal',
   '@react-navigation/core',
   '@react-navigation/elements',
