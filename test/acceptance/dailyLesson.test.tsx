@@ -1,75 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { SAMPLE_LEARNERS } from '../../dev/sampleLearners';
 import { TODAY, TOMORROW } from '../support/builders';
 import { traceCharacter } from '../support/drawing';
-import { getNextCharId } from '../support/learner';
+import { getNextCharId, getTileLabels } from '../support/learner';
 import {
   advanceTime,
   pressButton,
-  readStored,
   renderApp,
   restartApp,
   returnToForeground,
 } from '../support/renderApp';
-
-function getTileLabels() {
-  return screen
-    .getAllByRole('img', { name: /^., (New|Review|Done)$/ })
-    .map((tile) => tile.props['aria-label']);
-}
-
-async function pickOption(rowLabel, optionIndex) {
-  if (Platform.OS === 'ios') await pressButton(new RegExp(`^${rowLabel},`));
-  fireEvent(
-    screen.getByLabelText(Platform.OS === 'ios' ? rowLabel : new RegExp(`^${rowLabel},`)),
-    'valueChange',
-    undefined,
-    optionIndex,
-  );
-}
-
-describe('first run', () => {
-  it('opens Today at 0/5 with five new items for Beginner, Everything and Full', async () => {
-    await renderApp();
-
-    await pressButton('Start learning');
-
-    expect(screen.getByText('0/5')).toBeOnTheScreen();
-    expect(getTileLabels()).toEqual(['一, New', '人, New', '日, New', '大, New', '山, New']);
-  });
-
-  it('stores the chosen level, focus and guide style', async () => {
-    const services = await renderApp();
-    await pickOption('Level', 2);
-    await pickOption('Focus', 4);
-    fireEvent.press(screen.getByRole('radio', { name: 'Light hints' }));
-
-    await pressButton('Start learning');
-
-    expect(readStored(services, 'settings')).toMatchObject({
-      level: 3,
-      focus: 'nature',
-      guideStyle: 'light',
-      onboarded: true,
-    });
-  });
-
-  it('hides the tabs from screen readers until the sheet is answered', async () => {
-    await renderApp();
-
-    expect(screen.queryByLabelText('Library')).toBeNull();
-  });
-
-  it('shows the sheet again after a restart without an answer', async () => {
-    const services = await renderApp();
-
-    await restartApp(services);
-
-    expect(screen.getByText('Welcome to Inkday')).toBeOnTheScreen();
-  });
-});
 
 describe('daily five', () => {
   async function finishLastItem() {
@@ -213,52 +154,5 @@ describe('short and empty lessons', () => {
     await pressButton('Free practice');
 
     expect(screen.getByRole('heading', { name: 'Practice' })).toBeOnTheScreen();
-  });
-});
-
-describe('a new day', () => {
-  it('builds the lesson on foreground', async () => {
-    const services = await renderApp(SAMPLE_LEARNERS.twoTraced(TODAY));
-    services.clock.setNow(new Date(`${TOMORROW}T08:00`));
-
-    await returnToForeground();
-
-    expect(getTileLabels()).toEqual(['一, Review', '人, Review', '日, New', '大, New', '山, New']);
-  });
-
-  it('builds the lesson at midnight while Today is open', async () => {
-    const services = await renderApp(SAMPLE_LEARNERS.twoTraced(TODAY));
-    services.clock.setNow(new Date(`${TODAY}T23:59:30`));
-    await returnToForeground();
-    services.clock.setNow(new Date(`${TOMORROW}T00:00`));
-
-    await advanceTime(30_000);
-
-    expect(screen.getByText('Wednesday, 11 March')).toBeOnTheScreen();
-    expect(screen.getByText('0/5')).toBeOnTheScreen();
-  });
-
-  it('dates an item that was open at midnight by the day of its completion', async () => {
-    const services = await renderApp(SAMPLE_LEARNERS.onboarded(TODAY));
-    await pressButton('Start');
-    services.clock.setNow(new Date(`${TOMORROW}T00:01`));
-    await returnToForeground();
-
-    await traceCharacter('一');
-
-    expect(readStored(services, 'progress')).toMatchObject([{ dueDate: '2026-03-12' }]);
-  });
-
-  it('builds the lesson on Next after an item that was open at midnight', async () => {
-    const services = await renderApp(SAMPLE_LEARNERS.onboarded(TODAY));
-    await pressButton('Start');
-    services.clock.setNow(new Date(`${TOMORROW}T00:01`));
-    await returnToForeground();
-
-    await traceCharacter('一');
-
-    await pressButton('Next');
-
-    expect(readStored(services, 'lesson').date).toBe(TOMORROW);
   });
 });

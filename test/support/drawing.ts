@@ -67,3 +67,7 @@ export async function traceCharacter(charId: string) {
   await advanceTime();
   await advanceTime();
 }
+
+export function getCanvasLabel() {
+  return screen.getByTestId('trace-canvas').props['aria-label'];
+}

@@ -41,3 +41,9 @@ export function getRoundOptions() {
     .map((option) => option.props.accessibilityLabel);
   return { correctId, optionIds, incorrectId: optionIds.find((id) => id !== correctId)! };
 }
+
+export function getTileLabels() {
+  return screen
+    .getAllByRole('img', { name: /^., (New|Review|Done)$/ })
+    .map((tile) => tile.props['aria-label']);
+}
