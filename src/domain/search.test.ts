@@ -146,7 +146,7 @@ describe('ranking and relevance', () => {
     expect(search('ri').length).toBeLessThan(10);
   });
 
-  it.each(['pizza', 'fake', 'xyz', 'constructor', '翰', '🙂', 'a'.repeat(100)])(
+  it.each(['pizza', 'guitar', 'xyz', 'constructor', '翰', '🙂', 'a'.repeat(100)])(
     'returns nothing for %j',
     (query) => {
       expect(search(query)).toEqual([]);
