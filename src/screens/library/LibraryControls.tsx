@@ -11,7 +11,7 @@ import { useLearnerSelector } from '../../contexts/LearnerContext';
 import { characters } from '../../data/catalog';
 import { getExcludedIds } from '../../domain/studySet';
 import { spacing } from '../../lib/tokens';
-import { type LibraryFilter, STAGE_OPTIONS } from './libraryFilter';
+import { type LibraryFilter, loadSearch, STAGE_OPTIONS } from './libraryFilter';
 import { SearchField } from './SearchField';
 
 interface LibraryControlsProps {
@@ -30,7 +30,11 @@ export function LibraryControls({
     <View style={styles.controls}>
       {!isCollapsed && <LibraryHeader />}
       <View style={styles.search}>
-        <SearchField query={filter.query} onChange={(query) => onChange({ query })} />
+        <SearchField
+          query={filter.query}
+          onFocus={loadSearch}
+          onChange={(query) => onChange({ query })}
+        />
       </View>
       {!isCollapsed && (
         <FilterChips stage={filter.stage} focus={filter.focus} onChange={onChange} />

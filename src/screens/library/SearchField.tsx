@@ -12,9 +12,10 @@ const MAX_QUERY_LENGTH = 100;
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ query, onChange, onFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { isTextLarge } = useResponsiveLayout();
@@ -28,6 +29,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         cursorColor={colors.accentTextColor}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={textVariants.body.maxFontScale}
         autoCapitalize="none"

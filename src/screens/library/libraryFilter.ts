@@ -24,12 +24,12 @@ export const STAGE_OPTIONS = (['all', ...BADGE_STATUSES] as const).map((stage) =
   label: stage === 'all' ? 'All stages' : BADGE_LABELS[stage],
 }));
 
-/** Built on the first query, so that neither start-up nor opening the tab pays for the index. */
 let searchCharacters: ((query: string) => Character[]) | undefined;
 
-function findMatches(query: string): Character[] {
+/** Builds the index on its first call, so that neither start-up nor opening the tab pays for it. */
+export function loadSearch(): (query: string) => Character[] {
   searchCharacters ??= createCharacterSearch(characters);
-  return searchCharacters(query);
+  return searchCharacters;
 }
 
 /** Keeps the order of `orderedCharacters`, unless a query ranks the results. */
@@ -44,7 +44,7 @@ export function filterCharacters(
     return stage === progress.stage || stage === getBadgeStatus(progress);
   }
 
-  const candidates = query.trim() === '' ? orderedCharacters : findMatches(query);
+  const candidates = query.trim() === '' ? orderedCharacters : loadSearch()(query);
   return candidates.filter(
     (character) => matchesFocus(character, focus) && matchesStage(character),
   );
