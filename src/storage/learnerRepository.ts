@@ -62,6 +62,9 @@ export async function openLearnerRepository(
   });
 
   function getLockedNames(): CollectionName[] {
+    // On iOS, a write of any key would persist the removal of a key whose file failed to read.
+    if (readProblems.get('progress') === 'readFailed') return [...COLLECTION_NAMES];
+
     const isUnreadable = (name: CollectionName): boolean => readProblems.has(name);
     return COLLECTION_NAMES.filter(
       (name) => isUnreadable(name) || SOURCE_NAMES[name]?.some(isUnreadable),

@@ -79,6 +79,14 @@ describe('a rejected read', () => {
     },
   );
 
+  it('of progress prevents writes of every other collection', async () => {
+    const { store, storage } = await openWithRejectedReads(['inkday.progress']);
+
+    await dispatchAll(store, SESSION_ACTIONS);
+
+    expect(storage.values).toEqual(createFixtureStorage().values);
+  });
+
   it('of attempts lets progress be saved', async () => {
     const { store, storage } = await openWithRejectedReads(['inkday.attempts']);
 
