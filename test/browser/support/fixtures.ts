@@ -5,6 +5,7 @@ import { startPreviewServer } from '../../../dev/automation/previewServer';
 /** Every test fails on an uncaught error, and on a request beyond the preview's own files. */
 export const test = baseTest.extend<object, { previewUrl: string }>({
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);
