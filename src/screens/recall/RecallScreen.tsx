@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CharacterGridCard } from '../../components/CharacterGridCard';
 import { ForecastChart } from '../../components/ForecastChart';
 import { ActionCard } from '../../components/ui/ActionCard';
 import { ColumnPair } from '../../components/ui/ColumnPair';
@@ -14,7 +13,6 @@ import { characters } from '../../data/catalog';
 import type { RecallRound } from '../../domain/learnerState';
 import { toLocalDate } from '../../domain/localDate';
 import { getFamiliarIds, selectMemoryCharacters } from '../../domain/memoryPractice';
-import { getRecentIds } from '../../domain/progress';
 import { getDueIds } from '../../domain/reviews';
 import {
   findLastFinishedRound,
@@ -24,6 +22,7 @@ import {
 } from '../../domain/round';
 import { useResponsiveLayout } from '../../hooks/useResponsiveLayout';
 import { formatLongDate } from '../../lib/formatDate';
+import { RecallGrids } from './RecallGrids';
 import { RecallLocked } from './RecallLocked';
 import { RoundCard } from './RoundCard';
 
@@ -41,9 +40,6 @@ export function RecallScreen(): ReactElement {
   const { isTablet } = useResponsiveLayout();
   const dueIds = getDueIds(state, characters, today);
   const tracedIds = getTracedIds(state, characters);
-  const rememberedIds = getRecentIds(state.progress).filter(
-    (charId) => state.progress[charId]?.stage === 'remembered',
-  );
 
   const memoryCard = getFamiliarIds(state, characters).length > 0 && (
     <ActionCard
@@ -82,12 +78,7 @@ export function RecallScreen(): ReactElement {
           }
         />
       )}
-      {isTablet && dueIds.length > 0 && (
-        <CharacterGridCard title="Ready for review" charIds={dueIds} />
-      )}
-      {isTablet && rememberedIds.length > 0 && (
-        <CharacterGridCard title="Remembered" charIds={rememberedIds} />
-      )}
+      {isTablet && <RecallGrids dueIds={dueIds} />}
     </ScreenContainer>
   );
 }
