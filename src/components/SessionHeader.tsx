@@ -25,8 +25,8 @@ export function SessionHeader({ title, position, steps = [] }: SessionHeaderProp
   const styles = useStyles();
   const navigation = useNavigation();
   const titleRef = useScreenReaderFocus();
-  const { height, fontScale } = useResponsiveLayout();
-  const hasOneLine = position === undefined || height / fontScale < MIN_TWO_LINE_HEIGHT;
+  const { textRelativeHeight } = useResponsiveLayout();
+  const hasOneLine = position === undefined || textRelativeHeight < MIN_TWO_LINE_HEIGHT;
 
   return (
     <View style={styles.header}>

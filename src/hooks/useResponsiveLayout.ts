@@ -10,6 +10,8 @@ const MIN_TABLET_HEIGHT = 700;
 interface ResponsiveLayout {
   width: number;
   height: number;
+  /** The height in points at 100% text: it halves when the text size doubles. */
+  textRelativeHeight: number;
   /** The width of one column of cards, with its gutters. */
   columnWidth: number;
   /** The multiplier that applies to reading sizes. */
@@ -31,6 +33,7 @@ export function useResponsiveLayout(): ResponsiveLayout {
   return {
     width,
     height,
+    textRelativeHeight: height / fontScale,
     columnWidth,
     fontScale,
     hasTwoColumns,

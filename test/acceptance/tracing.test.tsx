@@ -4,6 +4,7 @@ import { getCharacter } from '../../src/data/catalog';
 import { drawStroke, getCanvasLabel, getMedian, traceCharacter } from '../support/drawing';
 import { openTrace, readProgress } from '../support/learner';
 import { pressButton } from '../support/renderApp';
+import { reverseStroke } from '../support/strokes';
 
 describe('masked details', () => {
   it('masks the meaning, pinyin, example and speaker before the last stroke', async () => {
@@ -42,7 +43,7 @@ describe('grading', () => {
   it('rejects stroke 1 of 日 drawn bottom to top, and keeps the counter', async () => {
     await openTrace('日');
 
-    await drawStroke([...getMedian('日', 0)].reverse());
+    await drawStroke(reverseStroke(getMedian('日', 0)));
 
     expect(screen.getByText('Stroke 1 of 4 · other way: top to bottom')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { drawStroke, getMedian } from '../support/drawing';
 import { openTrace } from '../support/learner';
 import { advanceTime, pressButton } from '../support/renderApp';
+import { reverseStroke } from '../support/strokes';
 
 const GUIDE_TEST_IDS = ['character-outline', 'start-dot', 'stroke-arrow', 'stroke-demonstration'];
 
@@ -14,7 +15,7 @@ function getVisibleGuides() {
 
 async function drawReversedStroke(attemptCount) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
-    await drawStroke([...getMedian('日', 0)].reverse());
+    await drawStroke(reverseStroke(getMedian('日', 0)));
   }
 }
 

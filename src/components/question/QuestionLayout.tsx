@@ -33,7 +33,7 @@ export function QuestionLayout({
   const { hasTwoColumns, isLandscape, isTablet } = useResponsiveLayout();
   const isSideBySide = hasTwoColumns && isLandscape && (answer !== null || !isTablet);
   // On a phone the explanation is taller than the window, and centring would hide the answer.
-  const rowStyle = [styles.row, answer && !isTablet && styles.topAligned];
+  const rowStyle = [styles.row, answer && !isTablet && styles.alignStart];
   const columnStyle = [styles.stack, isSideBySide && styles.column];
 
   const footer = answer && (
@@ -52,7 +52,7 @@ export function QuestionLayout({
       <View
         style={[
           styles.content,
-          answer ? !isTablet && styles.fromTop : styles.spread,
+          answer ? !isTablet && styles.justifyStart : styles.justifyEvenly,
           isSideBySide && rowStyle,
         ]}
       >
@@ -77,10 +77,10 @@ export function QuestionLayout({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  spread: { justifyContent: 'space-evenly', gap: spacing.lg },
+  justifyEvenly: { justifyContent: 'space-evenly', gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
-  fromTop: { justifyContent: 'flex-start' },
-  topAligned: { alignItems: 'flex-start' },
+  justifyStart: { justifyContent: 'flex-start' },
+  alignStart: { alignItems: 'flex-start' },
   stack: { gap: spacing.md },
   column: { flex: 1 },
 });

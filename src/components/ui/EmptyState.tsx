@@ -22,11 +22,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const { height, fontScale } = useResponsiveLayout();
-  const hasRoom = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+  const { textRelativeHeight } = useResponsiveLayout();
+  const isIllustrationVisible = textRelativeHeight >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View style={styles.container}>
-      {hasRoom && <View style={styles.illustration}>{illustration}</View>}
+      {isIllustrationVisible && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
           {title}

@@ -9,8 +9,8 @@ export function describeProgress(session: TraceSession): string {
   if (getPendingMedian(session)) {
     return `Stroke ${session.acceptedStrokes.length + 1} of ${strokeCount}`;
   }
-  const isFlawless = session.totalFailedAttemptCount === 0 && !session.hasUsedHelp;
-  return `${formatCount(strokeCount, 'stroke')}, ${isFlawless ? 'no misses' : 'complete'}`;
+  const hasNoMissOrHelp = session.totalFailedAttemptCount === 0 && !session.hasUsedHelp;
+  return `${formatCount(strokeCount, 'stroke')}, ${hasNoMissOrHelp ? 'no misses' : 'complete'}`;
 }
 
 /** The reason for the last rejection, or else the direction if the guide shows it too. */

@@ -6,7 +6,7 @@ const MIN_LANDSCAPE_HEIGHT = 500;
 
 /** `isCompact` gives the canvas priority over the text around it. */
 export function useWritingLayout(): { isLandscape: boolean; isCompact: boolean } {
-  const { height, fontScale, isLandscape } = useResponsiveLayout();
+  const { textRelativeHeight, isLandscape } = useResponsiveLayout();
   const minHeight = isLandscape ? MIN_LANDSCAPE_HEIGHT : MIN_PORTRAIT_HEIGHT;
-  return { isLandscape, isCompact: height / fontScale < minHeight };
+  return { isLandscape, isCompact: textRelativeHeight < minHeight };
 }

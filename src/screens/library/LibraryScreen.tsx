@@ -29,7 +29,7 @@ const MIN_PINNED_CONTROLS_HEIGHT = 700;
 const ANNOUNCEMENT_DELAY_MS = 700;
 
 export function LibraryScreen(): ReactElement {
-  const { height, fontScale } = useResponsiveLayout();
+  const { textRelativeHeight } = useResponsiveLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const progressById = useLearnerSelector((state) => state.progress);
   const studySet = useLearnerSelector((state) => state.studySet);
@@ -48,7 +48,7 @@ export function LibraryScreen(): ReactElement {
     setFilter((previousFilter) => ({ ...previousFilter, ...changes }));
   }, []);
 
-  const areControlsPinned = height / fontScale >= MIN_PINNED_CONTROLS_HEIGHT;
+  const areControlsPinned = textRelativeHeight >= MIN_PINNED_CONTROLS_HEIGHT;
   const controls = (
     <LibraryControls
       filter={filter}

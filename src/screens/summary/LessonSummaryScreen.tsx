@@ -27,12 +27,12 @@ export function LessonSummaryScreen({
   navigation,
 }: RootScreenProps<'LessonSummary'>): ReactElement {
   const lesson = useLearnerSelector((state) => state.lesson);
-  const { height, fontScale } = useResponsiveLayout();
+  const { textRelativeHeight } = useResponsiveLayout();
   const titleRef = useScreenReaderFocus();
   const doneItems = lesson?.items.filter(({ done }) => done) ?? [];
   const dailyItems = lesson ? getDailyItems(lesson) : [];
   const extraCount = doneItems.length - dailyItems.length;
-  const isFooterFull = height / fontScale >= MIN_FULL_FOOTER_HEIGHT;
+  const isFooterFull = textRelativeHeight >= MIN_FULL_FOOTER_HEIGHT;
 
   const isFocused = useIsFocused();
   const isLessonCurrent = useIsLessonCurrent();
